@@ -1,0 +1,129 @@
+/**
+ * An immutable list of records in the order they were added, held in pages. A change copies only
+ * the pages it touches, so whatever is derived from or stored for the others stays valid.
+ */
+export type Table<T> = { readonly pages: readonly Page<T>[]; readonly slots: Slots };
+
+/** A removed record leaves a null, so no other record ever moves. */
+export type Page<T> = readonly (T | null)[];
+
+/** Shared by every version of a table. An id keeps its slot, so undo puts it back in its place. */
+type Slots = { readonly byId: Map<string, number>; next: number };
+
+type Row = { id: string };
+
+const PAGE_ROWS = 64;
+
+export function inGroupsOf<T>(size: number, items: readonly T[]): T[][] {
+  return Array.from({ length: Math.ceil(items.length / size) }, (_, index) =>
+    items.slice(index * size, (index + 1) * size),
+  );
+}
+
+export function tableOfPages<T extends Row>(pages: readonly Page<T>[]): Table<T> {
+  const slots: Slots = { byId: new Map(), next: 0 };
+  pages.forEach((page, index) => {
+    slots.next = index * PAGE_ROWS;
+    for (const row of page) {
+      if (row) slots.byId.set(row.id, slots.next);
+      slots.next += 1;
+    }
+  });
+  return { pages, slots };
+}
+
+export const tableOf = <T extends Row>(rows: readonly T[]) =>
+  tableOfPages<T>(inGroupsOf(PAGE_ROWS, rows));
+
+export function rowById<T>(table: Table<T>, id: string | null | undefined): T | undefined {
+  const slot = id == null ? undefined : table.slots.byId.get(id);
+  if (slot === undefined) return undefined;
+  return table.pages[Math.floor(slot / PAGE_ROWS)]?.[slot % PAGE_ROWS] ?? undefined;
+}
+
+export function withRows<T extends Row>(
+  table: Table<T>,
+  put: readonly T[],
+  remove: readonly string[],
+): Table<T> {
+  const { slots } = table;
+  const pages = [...table.pages] as (T | null)[][];
+  const fill = (slot: number, row: T | null) => {
+    const index = Math.floor(slot / PAGE_ROWS);
+    while (pages.length <= index) pages.push([]);
+    if (pages[index] === table.pages[index]) pages[index] = [...pages[index]!];
+    const page = pages[index]!;
+    while (page.length < slot % PAGE_ROWS) page.push(null);
+    page[slot % PAGE_ROWS] = row;
+  };
+  for (const id of remove) if (rowById(table, id)) fill(slots.byId.get(id)!, null);
+  for (const row of put) {
+    if (!slots.byId.has(row.id)) slots.byId.set(row.id, slots.next++);
+    fill(slots.byId.get(row.id)!, row);
+  }
+  return { pages, slots };
+}
+
+/** Computes once for each immutable value: a table, a page or a record. */
+export function remembered<K extends object, V>(compute: (key: K) => V): (key: K) => V {
+  const known = new WeakMap<K, V>();
+  return (key) => {
+    if (!known.has(key)) known.set(key, compute(key));
+    return known.get(key) as V;
+  };
+}
+
+const rowsOn = <T>(page: Page<T>) => page.filter((row): row is T => row !== null);
+
+export const joinAll = <T>(lists: readonly (readonly T[])[]): T[] => ([] as T[]).concat(...lists);
+
+export const allRows = remembered((table: Table<unknown>) => joinAll(table.pages.map(rowsOn))) as <
+  T,
+>(
+  table: Table<T>,
+) => readonly T[];
+
+/** A filter that looks again only at pages that changed. */
+export function rowFilter<T>(matches: (row: T) => boolean) {
+  const onPage = remembered((page: Page<T>) => rowsOn(page).filter(matches));
+  return {
+    onPage,
+    rows: remembered((table: Table<T>): readonly T[] => joinAll(table.pages.map(onPage))),
+    count: remembered((table: Table<T>) =>
+      table.pages.reduce((sum, page) => sum + onPage(page).length, 0),
+    ),
+  };
+}
+
+type Dated = { date: string };
+
+const latestDateOn = remembered((page: Page<Dated>) =>
+  page.reduce((latest, row) => (row && row.date > latest ? row.date : latest), ""),
+);
+
+/** The records dated `day` or later, without reading the pages of older history. */
+export const rowsSince = <T extends Dated>(table: Table<T>, day: string): T[] =>
+  table.pages
+    .filter((page) => latestDateOn(page) >= day)
+    .flatMap(rowsOn)
+    .filter((row) => row.date >= day);
+
+/** The record with the latest date before `day`. */
+export function latestBefore<T extends Dated>(table: Table<T>, day: string): T | undefined {
+  let best: T | undefined;
+  for (const page of [...table.pages].reverse()) {
+    if (best && latestDateOn(page) <= best.date) continue;
+    for (const row of rowsOn(page)) if (row.date < day && row.date > (best?.date ?? "")) best = row;
+  }
+  return best;
+}
+
+export function groupedBy<T>(rows: readonly T[], keyOf: (row: T) => string): Map<string, T[]> {
+  const groups = new Map<string, T[]>();
+  for (const row of rows) {
+    const group = groups.get(keyOf(row));
+    if (group) group.push(row);
+    else groups.set(keyOf(row), [row]);
+  }
+  return groups;
+}
