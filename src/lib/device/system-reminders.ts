@@ -1,0 +1,162 @@
+import notifee, {
+  AlarmType,
+  AndroidCategory,
+  AndroidImportance,
+  AndroidNotificationSetting,
+  AuthorizationStatus,
+  EventType,
+  RepeatFrequency,
+  TriggerType,
+  type Event,
+  type Notification,
+} from "@notifee/react-native";
+import { openSettings } from "expo-linking";
+import { Platform } from "react-native";
+
+import { PALETTES } from "@/theme";
+
+import { REACH } from "../rules/reminder-plan";
+import type { Channel, NoticeOptions, Reminders } from "./reminders";
+
+const CHANNELS: Channel[] = ["meds", "keepers"];
+const FREQUENCY = { daily: RepeatFrequency.DAILY, weekly: RepeatFrequency.WEEKLY };
+const isAndroid = Platform.OS === "android";
+
+/** Android reads a title and a body as HTML. */
+const asText = (text: string) =>
+  isAndroid ? text.replace(/[&<>]/g, (mark) => `&#${mark.charCodeAt(0)};`) : text;
+
+function notificationOf(
+  id: string,
+  at: number,
+  options: NoticeOptions,
+  via: "alarm" | "app",
+): Notification {
+  const { channel, link, stamp, doseAction } = options;
+  const launch = (action: string) => ({ id: action, launchActivity: "default" });
+  return {
+    id,
+    title: asText(options.title),
+    body: asText(options.body),
+    data: { link, stamp, fireAt: String(at), repeat: options.repeat ?? "", via },
+    android: {
+      channelId: channel,
+      smallIcon: "ic_reminder",
+      color: PALETTES.light.accent,
+      category: AndroidCategory.REMINDER,
+      ongoing: !!doseAction,
+      autoCancel: !doseAction,
+      onlyAlertOnce: true,
+      timestamp: at,
+      showTimestamp: true,
+      pressAction: launch("default"),
+      actions: doseAction ? [{ title: asText(doseAction), pressAction: launch("confirm") }] : [],
+    },
+    ios: { sound: "default", interruptionLevel: channel === "meds" ? "timeSensitive" : "active" },
+  };
+}
+
+const postedOf = ({ notification: { id = "", data } }: { notification: Notification }) => ({
+  id,
+  stamp: String(data?.stamp),
+  fireAt: Number(data?.fireAt),
+  repeat: String(data?.repeat),
+});
+
+const linkOf = (notification: Notification | undefined) =>
+  notification?.data?.link as string | undefined;
+
+async function permission() {
+  const { authorizationStatus: status, android } = await notifee.getNotificationSettings();
+  const undecided = status === AuthorizationStatus.NOT_DETERMINED;
+  return {
+    permission: undecided
+      ? "undetermined"
+      : status === AuthorizationStatus.DENIED
+        ? "denied"
+        : "granted",
+    exactAlarms: android.alarm !== AndroidNotificationSetting.DISABLED,
+  } as const;
+}
+
+/** The only module that imports notifee. */
+export function createSystemReminders(): Reminders {
+  let launchWasRead = false;
+
+  return {
+    reach: isAndroid ? REACH.android : REACH.ios,
+
+    async schedule(id, fireAt, options) {
+      if ((await permission()).permission !== "granted") return "denied";
+      if (fireAt <= Date.now()) return "past";
+      // An exact alarm without access to exact alarms sets nothing and reports nothing.
+      const type = options.exact
+        ? AlarmType.SET_EXACT_AND_ALLOW_WHILE_IDLE
+        : AlarmType.SET_AND_ALLOW_WHILE_IDLE;
+      await notifee.createTriggerNotification(notificationOf(id, fireAt, options, "alarm"), {
+        type: TriggerType.TIMESTAMP,
+        timestamp: fireAt,
+        repeatFrequency: options.repeat && FREQUENCY[options.repeat],
+        alarmManager: { type },
+      });
+      return "scheduled";
+    },
+
+    cancel: (id) => notifee.cancelTriggerNotification(id),
+    cancelAll: () => notifee.cancelAllNotifications(),
+    pending: async () => (await notifee.getTriggerNotifications()).map(postedOf),
+    // Android lists the summaries that it makes for a group too, and removing one removes the group.
+    showing: async () =>
+      (await notifee.getDisplayedNotifications())
+        .filter((one) => linkOf(one.notification))
+        .map(postedOf),
+    show: async (id, dueAt, options) =>
+      void (await notifee.displayNotification(notificationOf(id, dueAt, options, "app"))),
+    takeDown: (id) => notifee.cancelDisplayedNotification(id),
+
+    async permissionStatus() {
+      const blocked = await Promise.all(CHANNELS.map((id) => notifee.isChannelBlocked(id)));
+      return {
+        ...(await permission()),
+        blockedChannels: CHANNELS.filter((_, index) => blocked[index]),
+      };
+    },
+
+    requestPermission: async () => void (await notifee.requestPermission()),
+
+    async openSettings(page) {
+      if (page === "exactAlarms") await notifee.openAlarmPermissionSettings();
+      else await (isAndroid ? notifee.openNotificationSettings() : openSettings());
+      return true;
+    },
+
+    nameChannels: (names) =>
+      notifee.createChannels(
+        CHANNELS.map((id) => ({
+          id,
+          name: names[id],
+          sound: "default",
+          importance: id === "meds" ? AndroidImportance.HIGH : AndroidImportance.DEFAULT,
+        })),
+      ),
+
+    listen({ changed, tapped }) {
+      async function handle({ type, detail: { notification } }: Event) {
+        const link = linkOf(notification);
+        if (link && (type === EventType.PRESS || type === EventType.ACTION_PRESS)) tapped(link);
+        // Posting reports a delivery too. Answering that would loop if the system dropped the post.
+        const fired = type === EventType.DELIVERED && notification?.data?.via === "alarm";
+        if (fired || type === EventType.DISMISSED) await changed();
+      }
+      notifee.onBackgroundEvent(handle);
+      notifee.onForegroundEvent(handle);
+    },
+
+    async launchLink() {
+      // notifee can give the same one again.
+      if (launchWasRead) return undefined;
+      launchWasRead = true;
+      return linkOf((await notifee.getInitialNotification())?.notification);
+    },
+  };
+}
