@@ -1,0 +1,4 @@
+import { launch } from "@/lib/store";
+import { systemDevice } from "@/lib/store/system-device";
+
+launch(systemDevice());

@@ -1,0 +1,22 @@
+import type { AdSource } from "../device/ads";
+import type { CrashReports } from "../device/crash-reports";
+import type { Feedback } from "../device/feedback";
+import type { Files } from "../device/files";
+import type { Region } from "../device/region";
+import type { Reminders } from "../device/reminders";
+import type { Disk } from "../storage/disk";
+
+/** All that the store needs from outside. Tests and the benchmark bring their own. */
+export type Device = {
+  disk: Disk;
+  reminders: Reminders;
+  crashes: CrashReports;
+  files: Files;
+  ads: AdSource;
+  feedback: Feedback;
+  now(): number;
+  region(): Region;
+  newId(): string;
+  becomeSoleWriter(onWaiting: () => void): Promise<void>;
+  watchConnection(listener: (online: boolean) => void): () => void;
+};
