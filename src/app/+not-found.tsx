@@ -1,0 +1,5 @@
+import { Gone } from "@/components/Empty";
+
+export default function NotFoundRoute() {
+  return <Gone backTo="/" />;
+}

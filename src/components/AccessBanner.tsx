@@ -1,0 +1,63 @@
+import { View } from "react-native";
+import { useStore } from "zustand";
+
+import type { Channel } from "@/lib/device/reminders";
+import { app, useT } from "@/lib/store";
+import type { ReminderStatus } from "@/lib/store/reminder-sync";
+
+import { Button } from "./Button";
+import { useSurfaces } from "./surfaces";
+import { Words } from "./Words";
+
+type Hindrance = "denied" | "undetermined" | "blocked" | "failed" | "inexact" | "shortOfAWeek";
+
+/** The gravest thing that keeps these channels' reminders from arriving on time. */
+export function hindranceOf(
+  { access, failed, shortOfAWeek }: ReminderStatus,
+  channels: Channel[],
+): Hindrance | undefined {
+  if (access && access.permission !== "granted") return access.permission;
+  if (channels.some((channel) => access?.blockedChannels.includes(channel))) return "blocked";
+  if (failed) return "failed";
+  if (access?.exactAlarms === false) return "inexact";
+  return shortOfAWeek && channels.includes("meds") ? "shortOfAWeek" : undefined;
+}
+
+export function RemedyButton({ hindrance }: { hindrance: Hindrance | undefined }) {
+  const t = useT();
+  if (hindrance === "undetermined")
+    return <Button look="soft" label={t("access.allow")} onPress={app.reminders.askPermission} />;
+  if (hindrance === "failed")
+    return <Button look="soft" label={t("common.tryAgain")} onAct={() => app.reminders.sync()} />;
+  const page = hindrance === "inexact" ? "exactAlarms" : "notifications";
+  return (
+    <Button
+      look="soft"
+      label={t("access.openSettings")}
+      onPress={() => app.openSystemSettings(page)}
+    />
+  );
+}
+
+export function AccessBanner({
+  channel,
+  hasReminders,
+}: {
+  channel: Channel;
+  hasReminders: boolean;
+}) {
+  const t = useT();
+  const surfaces = useSurfaces();
+  const hindrance = useStore(app.reminders.status, (status) => hindranceOf(status, [channel]));
+  if (!hindrance || (!hasReminders && hindrance !== "denied")) return null;
+  return (
+    <View testID="access-banner" style={[surfaces.card, surfaces.warm, surfaces.padded]}>
+      <Words ink="warmInk">{t(`access.${hindrance}`)}</Words>
+      {hindrance !== "shortOfAWeek" && (
+        <View style={surfaces.buttons}>
+          <RemedyButton hindrance={hindrance} />
+        </View>
+      )}
+    </View>
+  );
+}

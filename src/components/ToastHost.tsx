@@ -1,0 +1,105 @@
+import { useEffect, useId } from "react";
+import { View } from "react-native";
+import Toast from "react-native-toast-message";
+import { create, useStore } from "zustand";
+
+import { app, useT } from "@/lib/store";
+import { corner, gap, MOTION_MS, themed } from "@/theme";
+
+import { Glyph } from "./Glyph";
+import { useReducedMotion } from "./motion";
+import { Tap } from "./Tap";
+import { Words } from "./Words";
+
+/** Each screen and sheet has a place for toasts. The one that mounted last shows them. */
+const useHosts = create<string[]>(() => []);
+
+export function ToastHost({ errorsOnly = false }) {
+  const id = useId();
+  const styles = useStyles();
+  const reduced = useReducedMotion();
+  const isOnTop = useHosts((hosts) => hosts.at(-1) === id);
+  const hasToast =
+    useStore(app.toasts.state, (toast) => !!toast && (!errorsOnly || !!toast.isError)) && isOnTop;
+
+  useEffect(() => {
+    useHosts.setState((hosts) => [...hosts, id], true);
+    return () => useHosts.setState((hosts) => hosts.filter((host) => host !== id), true);
+  }, [id]);
+
+  useEffect(() => {
+    if (hasToast) Toast.show({ type: "current" });
+  }, [hasToast]);
+
+  return (
+    <View role="status" style={styles.host}>
+      {hasToast && (
+        <Toast
+          config={LOOKS}
+          position="bottom"
+          bottomOffset={gap.s}
+          autoHide={false}
+          swipeable={false}
+          avoidKeyboard={false}
+          animationConfig={{ type: "timing", duration: reduced ? 0 : MOTION_MS }}
+        />
+      )}
+    </View>
+  );
+}
+
+const LOOKS = { current: () => <CurrentToast /> };
+
+function CurrentToast() {
+  const t = useT();
+  const styles = useStyles();
+  const toast = useStore(app.toasts.state);
+  if (!toast) return null;
+  const { hold, hideLater } = app.toasts;
+  return (
+    <View testID="toast" style={styles.toast}>
+      {toast.isError && <Glyph name="alert-circle-outline" ink="onToast" />}
+      <View style={styles.words}>
+        <Words kind="strong" ink="onToast">
+          {toast.title}
+        </Words>
+        {toast.detail && (
+          <Words kind="note" ink="onToast" numberOfLines={4}>
+            {toast.detail}
+          </Words>
+        )}
+      </View>
+      {toast.undo && (
+        <Tap onAct={toast.undo} onFocus={hold} onBlur={hideLater} style={styles.undo}>
+          <Words kind="section" ink="toastAction">
+            {t("toast.undo")}
+          </Words>
+        </Tap>
+      )}
+    </View>
+  );
+}
+
+const useStyles = themed((palette) => ({
+  host: {
+    position: "absolute",
+    top: 0,
+    bottom: 0,
+    left: gap.m,
+    right: gap.m,
+    pointerEvents: "box-none",
+  },
+  toast: {
+    alignSelf: "stretch",
+    flexDirection: "row",
+    alignItems: "center",
+    gap: gap.m,
+    minHeight: 56,
+    paddingHorizontal: gap.l,
+    borderRadius: corner.m,
+    backgroundColor: palette.toast,
+    boxShadow: palette.floatShadow,
+  },
+  words: { flex: 1, paddingVertical: gap.s },
+  undo: { alignItems: "center", justifyContent: "center", borderRadius: corner.s },
+}));

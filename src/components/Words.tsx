@@ -1,0 +1,24 @@
+import { StyleSheet, Text, type TextProps } from "react-native";
+
+import { lettering, usePalette, type Palette } from "@/theme";
+
+type Props = TextProps & {
+  kind?: keyof typeof lettering;
+  ink?: keyof Palette;
+  /** Makes it a heading of this level. */
+  level?: 1 | 2;
+};
+
+export function Words({ kind = "body", ink = "ink", level, style, ...rest }: Props) {
+  const palette = usePalette();
+  const heading = level && ({ role: "heading", "aria-level": level } as const);
+  return (
+    <Text
+      {...heading}
+      {...rest}
+      style={[styles[kind], styles.wraps, { color: palette[ink] }, style]}
+    />
+  );
+}
+
+const styles = StyleSheet.create({ ...lettering, wraps: { flexShrink: 1, maxWidth: "100%" } });

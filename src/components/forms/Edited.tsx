@@ -1,0 +1,29 @@
+import { useLocalSearchParams } from "expo-router";
+import { useState, type ComponentType } from "react";
+
+import type { Rows } from "@/lib/rules/data";
+import { rowById, type Table } from "@/lib/rules/table";
+import { app } from "@/lib/store";
+
+import { Gone } from "../Empty";
+
+/** A new record has its id from the start, so saving twice makes one. */
+export type EditedProps<T> = { id: string; record: T | undefined };
+
+type Props<N extends "routines" | "meds" | "keepers"> = {
+  table: N;
+  editor: ComponentType<EditedProps<Rows[N]>>;
+};
+
+/** Opens an editor on the record that the route names, as it was then, or on a new one. */
+export function Edited<N extends "routines" | "meds" | "keepers">({
+  table,
+  editor: Screen,
+}: Props<N>) {
+  const { id: named } = useLocalSearchParams<{ id?: string }>();
+  const [{ id, record }] = useState(() => ({
+    id: named ?? app.device.newId(),
+    record: rowById(app.ledger.data()[table] as Table<Rows[N]>, named),
+  }));
+  return named && !record ? <Gone backTo={`/${table}`} /> : <Screen id={id} record={record} />;
+}

@@ -1,0 +1,68 @@
+import { useEffect } from "react";
+import { View } from "react-native";
+
+import type { Flaw } from "@/lib/rules/records";
+import { lengthOf } from "@/lib/rules/text";
+import { app, useT } from "@/lib/store";
+import { corner, gap, themed } from "@/theme";
+
+import { Words } from "../Words";
+import { Input, type InputProps } from "./Input";
+
+/** A line that screen readers speak as soon as it appears. */
+export function AlertLine({
+  message,
+  ink = "danger",
+}: {
+  message: string;
+  ink?: "danger" | "quiet";
+}) {
+  useEffect(() => app.device.feedback.announce(message), [message]);
+  return (
+    <Words role="alert" kind="label" ink={ink}>
+      {message}
+    </Words>
+  );
+}
+
+type FlawProps = { flaw: string | undefined; limit?: number; text?: string };
+
+/** Says what is wrong, beside the field. */
+export function FlawLine({ flaw, limit = 0, text = "" }: FlawProps) {
+  const t = useT();
+  if (!flaw) return null;
+  return (
+    <AlertLine message={t(`flaw.${flaw as Flaw}`, { limit, length: lengthOf(text.trim()) })} />
+  );
+}
+
+export type FieldProps = InputProps & Omit<FlawProps, "text">;
+
+export function Field({ flaw, limit, ...input }: FieldProps) {
+  const styles = useStyles();
+  return (
+    <View style={styles.field}>
+      <Words aria-hidden kind="label" ink="quiet">
+        {input.label}
+      </Words>
+      <Input
+        {...input}
+        aria-invalid={!!flaw}
+        style={[styles.box, !!flaw && styles.flawed, input.style]}
+      />
+      <FlawLine flaw={flaw} limit={limit} text={input.value} />
+    </View>
+  );
+}
+
+const useStyles = themed((palette) => ({
+  field: { gap: gap.xs },
+  box: {
+    paddingHorizontal: gap.m,
+    borderRadius: corner.m,
+    borderWidth: 1,
+    borderColor: palette.strongLine,
+    backgroundColor: palette.card,
+  },
+  flawed: { borderColor: palette.danger },
+}));

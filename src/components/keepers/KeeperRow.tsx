@@ -1,0 +1,76 @@
+import { router } from "expo-router";
+import { memo } from "react";
+import { StyleSheet, View } from "react-native";
+
+import { dated, dueKeepers } from "@/lib/rules/keepers";
+import type { Keeper } from "@/lib/rules/records";
+import { app, useData, useDay, useT } from "@/lib/store";
+import { gap } from "@/theme";
+
+import { Button } from "../Button";
+import { Glyph } from "../Glyph";
+import { LinkRow } from "../LinkRow";
+import { SectionTitle } from "../Page";
+import { useSurfaces } from "../surfaces";
+import { Words } from "../Words";
+import { useKeeperWords } from "./keeper-words";
+
+const MOST_ON_HOME = 3;
+
+export const KeeperRow = memo(function KeeperRow({ keeper }: { keeper: Keeper }) {
+  const t = useT();
+  const surfaces = useSurfaces();
+  const { id, title } = keeper;
+  const item = dated(keeper, useDay());
+  const words = useKeeperWords(item);
+  const isNear = item.stage === "ready" || item.stage === "soon";
+  return (
+    <View testID="keeper-row" style={[surfaces.card, styles.row]}>
+      <LinkRow
+        title={title}
+        onPress={() => router.navigate({ pathname: "/keepers/[id]", params: { id } })}
+        style={styles.words}
+      >
+        <Words kind={isNear ? "label" : "note"} ink={isNear ? "accent" : "quiet"}>
+          {`${words.dueIn} · ${words.dueDate}`}
+        </Words>
+        <Words kind="note" ink="quiet">
+          {words.lastDone}
+        </Words>
+      </LinkRow>
+      <View style={styles.end}>
+        {item.stage === "doneToday" ? (
+          <Glyph name="checkmark-circle" size={28} />
+        ) : (
+          <Button
+            look="soft"
+            label={t("common.done")}
+            about={title}
+            onAct={() => app.keepers.done(id)}
+          />
+        )}
+      </View>
+    </View>
+  );
+});
+
+export function DueKeepers() {
+  const t = useT();
+  const table = useData((data) => data.keepers);
+  const due = dueKeepers(table, useDay()).slice(0, MOST_ON_HOME);
+  if (due.length === 0) return null;
+  return (
+    <>
+      <SectionTitle>{t("tabs.keepers")}</SectionTitle>
+      {due.map(({ keeper }) => (
+        <KeeperRow key={keeper.id} keeper={keeper} />
+      ))}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: "row", flexWrap: "wrap", alignItems: "center", justifyContent: "flex-end" },
+  words: { flexGrow: 1, flexShrink: 1, flexBasis: 170, paddingRight: 0 },
+  end: { padding: gap.m },
+});

@@ -1,0 +1,11 @@
+import { AccessibilityInfo, type View } from "react-native";
+
+import { MOTION_MS } from "@/theme";
+
+/** Moves the screen reader to a view, once a closing sheet has let go of it. */
+export function focusSoon(find: () => View | null | undefined) {
+  setTimeout(() => {
+    const view = find();
+    if (view) AccessibilityInfo.sendAccessibilityEvent(view, "focus");
+  }, MOTION_MS);
+}

@@ -1,0 +1,3 @@
+export function focusSoon(find: () => HTMLElement | null | undefined) {
+  requestAnimationFrame(() => find()?.focus({ preventScroll: true }));
+}

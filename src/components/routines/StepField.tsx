@@ -1,0 +1,103 @@
+import { useController, type Control } from "react-hook-form";
+import { View } from "react-native";
+
+import type { RoutineForm } from "@/lib/rules/forms";
+import { LIMITS } from "@/lib/rules/limits";
+import { useT } from "@/lib/store";
+import { gap, TARGET, themed } from "@/theme";
+
+import { RoundButton } from "../Button";
+import { FlawLine } from "../forms/Field";
+import { Input } from "../forms/Input";
+import { Glyph } from "../Glyph";
+import { DragHandle } from "../platform/DragList";
+import { SwipeRow } from "../platform/SwipeRow";
+import { useSurfaces } from "../surfaces";
+
+type Props = {
+  control: Control<RoutineForm>;
+  index: number;
+  isLast: boolean;
+  autoFocus: boolean;
+  onMove(from: number, to: number): void;
+  onRemove(index: number): void;
+  onEnter(index: number): void;
+};
+
+export function StepField({ control, index, isLast, autoFocus, onMove, onRemove, onEnter }: Props) {
+  const t = useT();
+  const styles = useStyles();
+  const surfaces = useSurfaces();
+  const {
+    field: { ref, value = "", onChange },
+    fieldState: { error },
+  } = useController({ control, name: `steps.${index}.text` });
+  const label = t("routines.step", { number: index + 1 });
+  const remove = { label: t("common.remove"), glyph: "close", run: () => onRemove(index) } as const;
+
+  return (
+    <SwipeRow toLeft={remove}>
+      <View testID="step-row" style={[surfaces.ruled, styles.row]}>
+        <DragHandle>
+          <View style={styles.handle}>
+            <Glyph name="reorder-two-outline" ink="quiet" />
+          </View>
+        </DragHandle>
+        <View style={styles.text}>
+          <Input
+            ref={ref}
+            multiline
+            autoFocus={autoFocus}
+            label={label}
+            placeholder={label}
+            enterKeyHint="next"
+            aria-invalid={!!error}
+            value={value}
+            onChangeText={onChange}
+            onEnter={() => value.trim() && onEnter(index)}
+          />
+          <FlawLine flaw={error?.message} limit={LIMITS.step} text={value} />
+        </View>
+        <View style={styles.buttons}>
+          <RoundButton
+            look="quiet"
+            glyph="chevron-up"
+            label={t("routines.moveUp")}
+            about={label}
+            disabled={index === 0}
+            onPress={() => onMove(index, index - 1)}
+          />
+          <RoundButton
+            look="quiet"
+            glyph="chevron-down"
+            label={t("routines.moveDown")}
+            about={label}
+            disabled={isLast}
+            onPress={() => onMove(index, index + 1)}
+          />
+          <RoundButton
+            look="quiet"
+            glyph={remove.glyph}
+            label={remove.label}
+            about={label}
+            onAct={async () => remove.run()}
+          />
+        </View>
+      </View>
+    </SwipeRow>
+  );
+}
+
+const useStyles = themed((palette) => ({
+  row: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    alignItems: "flex-start",
+    justifyContent: "flex-end",
+    padding: gap.xs,
+    backgroundColor: palette.panel,
+  },
+  handle: { width: TARGET, height: TARGET, alignItems: "center", justifyContent: "center" },
+  text: { flexGrow: 1, flexShrink: 1, flexBasis: 160 },
+  buttons: { flexDirection: "row" },
+}));

@@ -1,0 +1,68 @@
+import { useState } from "react";
+
+import { app, useT } from "@/lib/store";
+import { backupActions, type Backup } from "@/lib/store/backup-actions";
+
+import { LinkRow } from "../LinkRow";
+import { Confirm } from "../Sheet";
+import { useSurfaces } from "../surfaces";
+
+const COUNTED = ["sparks", "routines", "meds", "doseLogs", "keepers"] as const;
+
+/** Checks the whole file, shows what it holds, and asks before it replaces anything. */
+export function ImportRow() {
+  const t = useT();
+  const surfaces = useSurfaces();
+  const [backup, setBackup] = useState<Backup | null>(null);
+  const { chooseBackup, importBackup } = backupActions(app);
+  return (
+    <>
+      <LinkRow
+        glyph="download-outline"
+        title={t("backup.import")}
+        under={t("backup.importHint")}
+        onPress={() => chooseBackup().then(setBackup)}
+        style={surfaces.ruled}
+      />
+      {backup && (
+        <Confirm
+          title={t("backup.replaceTitle")}
+          body={t("backup.replaceBody", {
+            holds: COUNTED.map((name) =>
+              t(`backup.holds.${name}`, { count: backup[name].length }),
+            ).join(" · "),
+          })}
+          confirm={t("backup.replace")}
+          onConfirm={() => importBackup(backup)}
+          onClose={() => setBackup(null)}
+        />
+      )}
+    </>
+  );
+}
+
+export function DeleteAllRow({ title }: { title: string }) {
+  const t = useT();
+  const surfaces = useSurfaces();
+  const [isAsking, setAsking] = useState(false);
+  return (
+    <>
+      <LinkRow
+        glyph="trash-outline"
+        ink="danger"
+        title={title}
+        onPress={() => setAsking(true)}
+        style={surfaces.ruled}
+      />
+      {isAsking && (
+        <Confirm
+          title={t("backup.deleteTitle")}
+          body={t("backup.deleteBody")}
+          confirm={t("backup.deleteConfirm")}
+          onConfirm={backupActions(app).deleteEverything}
+          onClose={() => setAsking(false)}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,81 @@
+import { useIsFocused, usePathname } from "expo-router";
+import type { BottomTabBarProps } from "expo-router/js-tabs";
+import { useState } from "react";
+import { View } from "react-native";
+
+import { useT } from "@/lib/store";
+import { COLUMN, corner, gap, themed } from "@/theme";
+
+import { Glyph } from "../Glyph";
+import { Tap } from "../Tap";
+import { Words } from "../Words";
+import { AdSlot, useAd } from "./AdSlot";
+
+const TABS = [
+  { route: "(home)", name: "home", glyph: "home" },
+  { route: "routines", name: "routines", glyph: "list" },
+  { route: "meds", name: "meds", glyph: "medkit" },
+  { route: "keepers", name: "keepers", glyph: "calendar" },
+  { route: "settings", name: "settings", glyph: "settings" },
+] as const;
+
+const PATHS_WITH_AD = ["/", "/routines", "/keepers"];
+
+function AdAboveTabs() {
+  const ad = useAd();
+  const path = usePathname();
+  const isInView = useIsFocused();
+  const [pathInTabs, setPathInTabs] = useState(path);
+  if (isInView && path !== pathInTabs) setPathInTabs(path);
+  return ad && PATHS_WITH_AD.includes(pathInTabs) ? <AdSlot ad={ad} isCovered={!isInView} /> : null;
+}
+
+export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
+  const t = useT();
+  const styles = useStyles();
+
+  function open(name: string, isCurrent: boolean) {
+    // Pressing the current tab returns to its first screen.
+    const target = state.routes.find((route) => route.name === name)?.key;
+    navigation.emit({ type: "tabPress", target, canPreventDefault: true });
+    if (!isCurrent) navigation.navigate(name);
+  }
+
+  return (
+    <>
+      <AdAboveTabs />
+      <View role="navigation" style={[styles.bar, { paddingBottom: insets.bottom }]}>
+        <View role="tablist" style={styles.tabs}>
+          {TABS.map(({ route, name, glyph }) => {
+            const isCurrent = state.routes[state.index]?.name === route;
+            const ink = isCurrent ? "accent" : "quiet";
+            return (
+              <Tap
+                key={name}
+                role="tab"
+                aria-selected={isCurrent}
+                onPress={() => open(route, isCurrent)}
+                style={styles.tab}
+              >
+                <View style={[styles.mark, isCurrent && styles.current]}>
+                  <Glyph name={isCurrent ? glyph : `${glyph}-outline`} ink={ink} />
+                </View>
+                <Words kind="caption" ink={ink} numberOfLines={1} adjustsFontSizeToFit>
+                  {t(`tabs.${name}`)}
+                </Words>
+              </Tap>
+            );
+          })}
+        </View>
+      </View>
+    </>
+  );
+}
+
+const useStyles = themed((palette) => ({
+  bar: { backgroundColor: palette.panel, borderTopWidth: 1, borderTopColor: palette.line },
+  tabs: { flexDirection: "row", width: "100%", maxWidth: COLUMN, alignSelf: "center" },
+  tab: { flex: 1, alignItems: "center", gap: 2, paddingVertical: 6 },
+  mark: { paddingHorizontal: gap.l, paddingVertical: gap.xs, borderRadius: corner.pill },
+  current: { backgroundColor: palette.tint },
+}));

@@ -1,0 +1,53 @@
+import { router } from "expo-router";
+import { StyleSheet, View } from "react-native";
+
+import { sparkLists } from "@/lib/rules/sparks";
+import { useData, usePhase, useT } from "@/lib/store";
+import { corner, gap } from "@/theme";
+
+import { Glyph } from "../Glyph";
+import { Tap } from "../Tap";
+import { Words } from "../Words";
+import { CaptureField } from "./CaptureField";
+
+function SparkCount() {
+  const t = useT();
+  const count = useData((data) => sparkLists.inbox.count(data.sparks));
+  const isReady = usePhase() === "ready";
+  return (
+    <View role="status" style={styles.status}>
+      <Tap
+        testID="spark-count"
+        accessibilityHint={t("capture.countHint")}
+        onPress={() => router.navigate("/sparks")}
+        style={styles.count}
+      >
+        <Glyph name="sparkles-outline" size={18} />
+        <Words kind="strong" ink="accent">
+          {isReady ? t("capture.count", { count }) : t("sparks.title")}
+        </Words>
+        <Glyph name="chevron-forward" size={16} />
+      </Tap>
+    </View>
+  );
+}
+
+export const CaptureDock = () => (
+  <View style={styles.dock}>
+    <SparkCount />
+    <CaptureField />
+  </View>
+);
+
+const styles = StyleSheet.create({
+  dock: { paddingHorizontal: gap.l, paddingBottom: gap.m },
+  status: { alignItems: "flex-start" },
+  count: {
+    flexDirection: "row",
+    alignItems: "center",
+    gap: gap.s,
+    maxWidth: "100%",
+    paddingHorizontal: gap.s,
+    borderRadius: corner.pill,
+  },
+});

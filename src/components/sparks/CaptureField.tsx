@@ -1,0 +1,103 @@
+import { useIsFocused } from "expo-router";
+import { useEffect, useRef, useState } from "react";
+import { useWindowDimensions, View, type TextInput } from "react-native";
+import { useStore } from "zustand";
+
+import { newSinceEnter, type LastEnter } from "@/lib/rules/keyboard-echo";
+import { app, useT } from "@/lib/store";
+import { gap, lettering, themed } from "@/theme";
+
+import { RoundButton } from "../Button";
+import { Input } from "../forms/Input";
+import { CLEARS_LATE } from "../platform/keys";
+import { CaptureHint } from "./CaptureHint";
+
+const MOST_LINES = 4;
+
+export function CaptureField() {
+  const t = useT();
+  const styles = useStyles();
+  const { capture, device } = app;
+  const text = useStore(capture.draft, (draft) => draft.text);
+  const wantsFocus = useStore(capture.wantsFocus);
+  const isInView = useIsFocused();
+  const { fontScale } = useWindowDimensions();
+  const input = useRef<TextInput>(null);
+  const lastEnter = useRef<LastEnter | null>(null);
+  const [hasFocus, setHasFocus] = useState(false);
+  const [sentBlank, setSentBlank] = useState(false);
+
+  useEffect(() => {
+    if (!wantsFocus || !isInView) return;
+    capture.wantsFocus.setState(false);
+    input.current?.focus();
+  }, [capture, wantsFocus, isInView]);
+
+  const whatIsNew = (reported: string, isEnter: boolean) =>
+    newSinceEnter({ text: reported, at: device.now(), isEnter }, lastEnter.current, CLEARS_LATE);
+
+  function change(reported: string) {
+    const words = whatIsNew(reported, false);
+    // Once a report comes through whole, the field has caught up with the last Enter.
+    if (words === reported) lastEnter.current = null;
+    setSentBlank(false);
+    capture.type(words);
+  }
+
+  function enter(reported: string) {
+    const words = whatIsNew(reported, true);
+    const unannounced = words !== capture.draft.getState().text;
+    if (capture.submit(words))
+      lastEnter.current = { text: reported, at: device.now(), unannounced };
+  }
+
+  function send() {
+    const words = capture.draft.getState().text;
+    setSentBlank(words.trim() === "");
+    if (capture.submit(words))
+      lastEnter.current = { text: words, at: device.now(), unannounced: false };
+    input.current?.focus();
+  }
+
+  return (
+    <>
+      <CaptureHint text={text} sentBlank={sentBlank} onSplit={() => input.current?.focus()} />
+      <View style={[styles.pill, hasFocus && styles.focused]}>
+        <Input
+          ref={input}
+          multiline
+          label={t("capture.label")}
+          placeholder={t("capture.label")}
+          enterKeyHint="send"
+          value={text}
+          onChangeText={change}
+          onEnter={enter}
+          onFocus={() => setHasFocus(true)}
+          onBlur={() => setHasFocus(false)}
+          style={[
+            styles.input,
+            { maxHeight: MOST_LINES * lettering.body.lineHeight * fontScale + gap.xl },
+          ]}
+        />
+        <RoundButton look="solid" glyph="arrow-up" label={t("capture.send")} onPress={send} />
+      </View>
+    </>
+  );
+}
+
+const useStyles = themed((palette) => ({
+  pill: {
+    flexDirection: "row",
+    alignItems: "flex-end",
+    gap: gap.s,
+    padding: 3,
+    paddingLeft: 20,
+    borderRadius: 28,
+    borderWidth: 1,
+    borderColor: palette.strongLine,
+    backgroundColor: palette.card,
+    boxShadow: palette.cardShadow,
+  },
+  focused: { borderColor: palette.accent, boxShadow: `0 0 0 1px ${palette.accent}` },
+  input: { flex: 1, outlineWidth: 0 },
+}));

@@ -1,0 +1,71 @@
+import { StyleSheet, View } from "react-native";
+
+import { readCapture } from "@/lib/rules/capture";
+import { LIMITS } from "@/lib/rules/limits";
+import { app, useT } from "@/lib/store";
+import { gap } from "@/theme";
+
+import { Button } from "../Button";
+import { AlertLine } from "../forms/Field";
+import { Words } from "../Words";
+
+type Props = { text: string; sentBlank: boolean; onSplit(): void };
+
+/** The line above the capture field: a counter near the limit, and the ways on once past it. */
+export function CaptureHint({ text, sentBlank, onSplit }: Props) {
+  const t = useT();
+  const reading = readCapture(text);
+
+  function content() {
+    if (reading.kind === "overLimit") {
+      return (
+        <AlertLine message={t(`capture.${reading.limit}`, { limit: LIMITS[reading.limit] })} />
+      );
+    }
+    if (reading.kind === "blank")
+      return sentBlank && <AlertLine ink="quiet" message={t("capture.blank")} />;
+    const counter = t("capture.counter", { length: reading.longest, limit: LIMITS.spark });
+    if (reading.kind === "fits") {
+      return (
+        reading.longest >= LIMITS.sparkCounterFrom && (
+          <Words kind="label" ink="quiet">
+            {counter}
+          </Words>
+        )
+      );
+    }
+    return (
+      <>
+        <View style={styles.words}>
+          <Words kind="label" ink="danger">
+            {counter}
+          </Words>
+          <AlertLine ink="quiet" message={t("capture.tooLong")} />
+        </View>
+        <Button
+          look="soft"
+          label={t("capture.split", { count: reading.sparks.length })}
+          onPress={() => {
+            app.capture.submit(app.capture.draft.getState().text, { split: true });
+            onSplit();
+          }}
+        />
+      </>
+    );
+  }
+
+  const shown = content();
+  return shown ? <View style={styles.hint}>{shown}</View> : null;
+}
+
+const styles = StyleSheet.create({
+  hint: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    alignItems: "center",
+    gap: gap.s,
+    paddingBottom: gap.s,
+    paddingLeft: gap.s,
+  },
+  words: { flexGrow: 1, flexBasis: 150 },
+});

@@ -1,0 +1,32 @@
+import { corner, gap, themed } from "@/theme";
+
+/** The few shapes that every screen is made of. */
+export const useSurfaces = themed((palette) => ({
+  card: {
+    backgroundColor: palette.card,
+    borderColor: palette.line,
+    borderWidth: 1,
+    borderRadius: corner.m,
+    boxShadow: palette.cardShadow,
+  },
+  warm: { backgroundColor: palette.warm, borderColor: palette.warmLine },
+  row: {
+    flexDirection: "row",
+    alignItems: "center",
+    gap: gap.m,
+    paddingHorizontal: gap.l,
+    paddingVertical: gap.m,
+  },
+  buttons: { flexDirection: "row", flexWrap: "wrap", alignItems: "center", gap: gap.s },
+  ruled: { borderTopWidth: 1, borderTopColor: palette.line },
+  fill: { flex: 1, minWidth: 0 },
+  padded: { padding: gap.l, gap: gap.m },
+  /** Ends with room for a toast, so the last row can always be scrolled clear of one. */
+  scrolled: {
+    flexGrow: 1,
+    gap: gap.s,
+    paddingHorizontal: gap.l,
+    paddingTop: gap.xs,
+    paddingBottom: 96,
+  },
+}));

@@ -1,0 +1,19 @@
+import type { ErrorBoundaryProps } from "expo-router";
+import { useEffect } from "react";
+
+import { Button } from "@/components/Button";
+import { MessageFrame } from "@/components/Empty";
+import { PlatformRoot } from "@/components/platform/PlatformRoot";
+import { app, useT } from "@/lib/store";
+
+export function CrashScreen({ error, retry }: ErrorBoundaryProps) {
+  const t = useT();
+  useEffect(() => app.device.crashes.report("render", error), [error]);
+  return (
+    <PlatformRoot>
+      <MessageFrame glyph="leaf-outline" title={t("crash.title")} body={t("crash.body")}>
+        <Button look="solid" label={t("common.tryAgain")} onPress={retry} />
+      </MessageFrame>
+    </PlatformRoot>
+  );
+}

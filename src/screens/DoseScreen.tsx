@@ -1,0 +1,120 @@
+import { useState } from "react";
+import { ScrollView, StyleSheet, View } from "react-native";
+
+import { Button } from "@/components/Button";
+import { Gone } from "@/components/Empty";
+import { Glyph } from "@/components/Glyph";
+import { useDoseWords } from "@/components/meds/dose-words";
+import { BackBar, leaveFor, Page } from "@/components/Page";
+import { useSurfaces } from "@/components/surfaces";
+import { Words } from "@/components/Words";
+import { canSnooze } from "@/lib/rules/dose-marks";
+import { doseNamedBy, findDose, isMarked, lastTakenAt, type DoseLink } from "@/lib/rules/doses";
+import { app, useFormats, useMoment, useT, useTables } from "@/lib/store";
+import type { Result } from "@/lib/store/ledger";
+import { gap } from "@/theme";
+
+async function thenLeave(change: Promise<Result>) {
+  if ((await change).saved) leaveFor("/meds");
+}
+
+export function DoseScreen({ link }: { link: DoseLink }) {
+  const t = useT();
+  const surfaces = useSurfaces();
+  const formats = useFormats();
+  const words = useDoseWords();
+  const moment = useMoment();
+  const data = useTables("meds", "doseLogs");
+  // Settled once, so the screen never turns into another day's dose while it is open.
+  const [name] = useState(() => doseNamedBy(link, app.ledger.context()));
+  const dose = name && findDose(data, name, moment.zone);
+  if (!dose) return <Gone backTo="/meds" />;
+
+  const { med, log } = dose;
+  const lastTaken = lastTakenAt(data.doseLogs, med.id);
+  const other = log?.status === "taken" ? "skipped" : "taken";
+
+  const actions = isMarked(log) ? (
+    <>
+      <Button
+        look="soft"
+        label={t(`dose.changeTo.${other}`)}
+        onAct={() => app.meds.correct(dose, other)}
+      />
+      <Button label={t("dose.unmark")} onAct={() => app.meds.correct(dose, "pending")} />
+    </>
+  ) : (
+    dose.date <= moment.today && (
+      <>
+        <Button
+          look="solid"
+          glyph="checkmark"
+          label={t("dose.taken")}
+          onAct={() => thenLeave(app.meds.mark(dose, "taken"))}
+          style={styles.main}
+        />
+        <View style={surfaces.buttons}>
+          <Button
+            look="soft"
+            label={t("dose.skip")}
+            onAct={() => thenLeave(app.meds.mark(dose, "skipped"))}
+            style={styles.half}
+          />
+          {canSnooze(data, dose, moment) && (
+            <Button
+              look="soft"
+              label={t("dose.snooze")}
+              onAct={() => thenLeave(app.meds.snooze(dose))}
+              style={styles.half}
+            />
+          )}
+        </View>
+      </>
+    )
+  );
+
+  return (
+    <Page
+      flat
+      bar={<BackBar closes title={t("dose.title")} backTo="/meds" />}
+      dock={<View style={surfaces.padded}>{actions}</View>}
+    >
+      <ScrollView tabIndex={0} contentContainerStyle={surfaces.scrolled}>
+        <View
+          style={[
+            surfaces.card,
+            surfaces.padded,
+            !isMarked(log) && dose.at <= moment.now && surfaces.warm,
+          ]}
+        >
+          <View>
+            <Words kind="title" level={2}>
+              {med.name}
+            </Words>
+            {med.note !== "" && <Words ink="quiet">{med.note}</Words>}
+          </View>
+          <View>
+            <Words kind="lead">{formats.time(dose.time)}</Words>
+            <Words>{formats.longDay(dose.date)}</Words>
+          </View>
+          <Words role="status" kind="strong" ink="accent">
+            {words.state(dose)}
+          </Words>
+        </View>
+        <View style={surfaces.row}>
+          <Glyph name="time-outline" ink="quiet" />
+          <Words ink="quiet">
+            {lastTaken
+              ? t("dose.lastTaken", { when: words.whenAt(lastTaken) })
+              : t("dose.neverTaken")}
+          </Words>
+        </View>
+      </ScrollView>
+    </Page>
+  );
+}
+
+const styles = StyleSheet.create({
+  main: { minHeight: gap.xl + gap.xxl },
+  half: { flexGrow: 1 },
+});

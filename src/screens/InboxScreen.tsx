@@ -1,0 +1,120 @@
+import { router, useFocusEffect } from "expo-router";
+import { useState } from "react";
+
+import { Button } from "@/components/Button";
+import { Empty } from "@/components/Empty";
+import { List } from "@/components/List";
+import { BackBar, Page } from "@/components/Page";
+import { RoutineChooser } from "@/components/sparks/RoutineChooser";
+import { NO_ROW, useRowFocus } from "@/components/sparks/row-focus";
+import { SelectionDock } from "@/components/sparks/SelectionDock";
+import { SparkRow } from "@/components/sparks/SparkRow";
+import { SparkSearch, useSparkSearch } from "@/components/sparks/SparkSearch";
+import { useSurfaces } from "@/components/surfaces";
+import { TickRow } from "@/components/TickRow";
+import type { Spark } from "@/lib/rules/records";
+import { app, useT } from "@/lib/store";
+
+const saveEditOnLeaving = () => () => void app.rewording.save();
+
+export function InboxScreen() {
+  const t = useT();
+  const surfaces = useSurfaces();
+  const { sparks, query, setQuery, isOffered, isSearching } = useSparkSearch("inbox");
+  const focus = useRowFocus(sparks);
+  const [routing, setRouting] = useState<Spark[] | null>(null);
+  const [selection, setSelection] = useState<ReadonlySet<string> | null>(null);
+  useFocusEffect(saveEditOnLeaving);
+
+  // What a search hides is not acted on.
+  const selected = selection ? sparks.filter(({ id }) => selection.has(id)) : [];
+  const isAll = selected.length === sparks.length;
+
+  function toggle(id: string) {
+    const next = new Set(selection);
+    if (!next.delete(id)) next.add(id);
+    setSelection(next);
+  }
+
+  async function letSelectedGo() {
+    const ids = selected.map(({ id }) => id);
+    if ((await focus.after(ids, app.sparks.letGo(ids))).saved) setSelection(null);
+  }
+
+  async function toggleSelecting() {
+    if (selection) setSelection(null);
+    else if (await app.rewording.save()) setSelection(new Set());
+  }
+
+  const sortedLink = (
+    <Button
+      small
+      look="quiet"
+      label={t("sorted.title")}
+      onPress={() => router.navigate("/sparks/sorted")}
+    />
+  );
+
+  const bar = (
+    <>
+      <BackBar title={t("sparks.title")} backTo="/" action={sortedLink} />
+      {(isOffered || selection) && (
+        <SparkSearch query={query} onChange={setQuery}>
+          <Button
+            label={t(selection ? "common.cancel" : "sparks.select")}
+            onPress={toggleSelecting}
+          />
+        </SparkSearch>
+      )}
+    </>
+  );
+
+  const dock = selection && (
+    <SelectionDock
+      count={selected.length}
+      isAll={isAll}
+      onToggleAll={() => setSelection(new Set(isAll ? [] : sparks.map(({ id }) => id)))}
+      onRoute={() => setRouting(selected)}
+      onLetGo={letSelectedGo}
+    />
+  );
+
+  return (
+    <Page inTabs bar={bar} dock={dock}>
+      <List
+        data={sparks}
+        renderItem={({ item }) =>
+          selection ? (
+            <TickRow
+              testID="spark-row"
+              text={item.text}
+              ticked={selection.has(item.id)}
+              onPress={() => toggle(item.id)}
+              style={surfaces.card}
+            />
+          ) : (
+            <SparkRow spark={item} focus={focus} onRoute={setRouting} />
+          )
+        }
+        ListEmptyComponent={
+          <Empty
+            ref={focus.refFor(NO_ROW)}
+            glyph={isSearching ? "search-outline" : "sparkles-outline"}
+            title={t(isSearching ? "sparks.noMatch" : "sparks.empty")}
+          />
+        }
+      />
+      {routing && (
+        <RoutineChooser
+          sparks={routing}
+          focus={focus}
+          onClose={() => setRouting(null)}
+          onRouted={() => {
+            setRouting(null);
+            setSelection(null);
+          }}
+        />
+      )}
+    </Page>
+  );
+}

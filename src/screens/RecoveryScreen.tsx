@@ -1,0 +1,44 @@
+import { StyleSheet, View } from "react-native";
+
+import { Button } from "@/components/Button";
+import { MessageFrame } from "@/components/Empty";
+import { LinkRow } from "@/components/LinkRow";
+import { DeleteAllRow, ImportRow } from "@/components/settings/DataControls";
+import { useSurfaces } from "@/components/surfaces";
+import { app, useT } from "@/lib/store";
+import { backupActions } from "@/lib/store/backup-actions";
+
+export function RecoveryScreen({ cause }: { cause: "unreadable" | "newer" | "inAnotherTab" }) {
+  const t = useT();
+  const surfaces = useSurfaces();
+  const words = { title: t(`recovery.${cause}.title`), body: t(`recovery.${cause}.body`) };
+  if (cause === "inAnotherTab") return <MessageFrame glyph="browsers-outline" {...words} />;
+
+  async function tryAgain() {
+    await app.load();
+    if (app.ledger.state.getState().phase !== "ready")
+      app.toasts.show({ title: t("recovery.stillFails"), isError: true });
+  }
+
+  return (
+    <MessageFrame glyph="file-tray-full-outline" {...words}>
+      <Button look="solid" label={t("common.tryAgain")} onAct={tryAgain} />
+      <View style={[surfaces.card, styles.ways]}>
+        <LinkRow
+          glyph="share-outline"
+          title={t("recovery.saveRaw")}
+          under={t("recovery.saveRawHint")}
+          onPress={backupActions(app).saveRawData}
+        />
+        {cause === "unreadable" && (
+          <>
+            <ImportRow />
+            <DeleteAllRow title={t("recovery.startOver")} />
+          </>
+        )}
+      </View>
+    </MessageFrame>
+  );
+}
+
+const styles = StyleSheet.create({ ways: { alignSelf: "stretch" } });

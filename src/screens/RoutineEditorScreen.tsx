@@ -1,0 +1,122 @@
+import { valibotResolver } from "@hookform/resolvers/valibot";
+import { useState } from "react";
+import { useFieldArray, useForm, useFormState } from "react-hook-form";
+import { View } from "react-native";
+
+import { Button } from "@/components/Button";
+import { DeleteRow, Editor, EditorSection, useEditor } from "@/components/forms/Editor";
+import type { EditedProps } from "@/components/forms/Edited";
+import { FlawLine } from "@/components/forms/Field";
+import { FormField } from "@/components/forms/FormField";
+import { DragList } from "@/components/platform/DragList";
+import { StepField } from "@/components/routines/StepField";
+import { useSurfaces } from "@/components/surfaces";
+import { Words } from "@/components/Words";
+import { routineForm, type RoutineForm } from "@/lib/rules/forms";
+import { LIMITS } from "@/lib/rules/limits";
+import type { Routine } from "@/lib/rules/records";
+import { stepsOf } from "@/lib/rules/routines";
+import { app, useT } from "@/lib/store";
+
+const newStep = () => ({ id: app.device.newId(), text: "", isNew: true });
+
+function valuesOf(routine: Routine | undefined): RoutineForm {
+  if (!routine) return { name: "", steps: [newStep()] };
+  const steps = stepsOf(app.ledger.data().routineSteps, routine.id);
+  return { name: routine.name, steps: steps.map(({ id, text }) => ({ id, text, isNew: false })) };
+}
+
+export function RoutineEditorScreen({ id, record }: EditedProps<Routine>) {
+  const t = useT();
+  const surfaces = useSurfaces();
+  const [defaultValues] = useState(() => valuesOf(record));
+  const { control, handleSubmit, setFocus } = useForm({
+    defaultValues,
+    resolver: valibotResolver(routineForm),
+  });
+  const { isDirty, errors } = useFormState({ control });
+  const { fields, append, move, remove } = useFieldArray({
+    control,
+    name: "steps",
+    keyName: "key",
+  });
+  const [addedId, setAddedId] = useState<string>();
+  const editing = useEditor("/routines", isDirty);
+  const isFull = fields.length >= LIMITS.steps;
+
+  function addStep() {
+    if (isFull) return;
+    const step = newStep();
+    setAddedId(step.id);
+    append(step, { shouldFocus: false });
+  }
+
+  const goToStep = (index: number) =>
+    index < fields.length ? setFocus(`steps.${index}.text`) : addStep();
+
+  return (
+    <Editor
+      editing={editing}
+      title={t(record ? "routines.edit" : "routines.new")}
+      onSave={handleSubmit((form) => editing.finish(app.routines.save(id, form)))}
+    >
+      <DragList
+        rows={fields}
+        keyOf={(step) => step.id}
+        onMove={move}
+        renderRow={(step, index) => (
+          <StepField
+            control={control}
+            index={index}
+            isLast={index === fields.length - 1}
+            autoFocus={step.id === addedId}
+            onMove={move}
+            onRemove={remove}
+            onEnter={() => goToStep(index + 1)}
+          />
+        )}
+        header={
+          <EditorSection>
+            <FormField
+              control={control}
+              name="name"
+              autoFocus={!record}
+              label={t("common.name")}
+              limit={LIMITS.routineName}
+              enterKeyHint="next"
+              onEnter={() => goToStep(0)}
+            />
+            <Words kind="section" level={2}>
+              {t("routines.stepsTitle")}
+            </Words>
+          </EditorSection>
+        }
+        footer={
+          <>
+            <EditorSection>
+              <FlawLine flaw={(errors.steps?.root ?? errors.steps)?.message} limit={LIMITS.steps} />
+              {isFull ? (
+                <Words kind="note" ink="quiet">
+                  {t("routines.full", { limit: LIMITS.steps })}
+                </Words>
+              ) : (
+                <View style={surfaces.buttons}>
+                  <Button look="soft" glyph="add" label={t("routines.addStep")} onPress={addStep} />
+                </View>
+              )}
+            </EditorSection>
+            {record && (
+              <DeleteRow
+                editing={editing}
+                label={t("routines.delete")}
+                name={record.name}
+                body={t("routines.deleteBody")}
+                remove={() => app.routines.remove(id)}
+              />
+            )}
+          </>
+        }
+      />
+    </Editor>
+  );
+}

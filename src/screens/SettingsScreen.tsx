@@ -1,0 +1,90 @@
+import Constants from "expo-constants";
+import { ScrollView, View } from "react-native";
+import { useStore } from "zustand";
+
+import { hindranceOf, RemedyButton } from "@/components/AccessBanner";
+import { LinkRow } from "@/components/LinkRow";
+import { Page, SectionTitle, TabTitle } from "@/components/Page";
+import { DeleteAllRow, ImportRow } from "@/components/settings/DataControls";
+import { useSurfaces } from "@/components/surfaces";
+import { TickRow } from "@/components/TickRow";
+import { Words } from "@/components/Words";
+import { app, useData, useT } from "@/lib/store";
+import { backupActions } from "@/lib/store/backup-actions";
+import { languageOf, LANGUAGES } from "@/lib/store/language";
+
+function NotificationStatus() {
+  const t = useT();
+  const surfaces = useSurfaces();
+  const status = useStore(app.reminders.status);
+  const hindrance = hindranceOf(status, ["meds", "keepers"]);
+  return (
+    <View style={[surfaces.card, surfaces.padded]}>
+      <Words role="status">
+        {t(`access.${hindrance ?? (status.access ? "granted" : "checking")}`)}
+      </Words>
+      <View style={surfaces.buttons}>
+        <RemedyButton hindrance={hindrance} />
+      </View>
+    </View>
+  );
+}
+
+function LanguageChoice() {
+  const t = useT();
+  const surfaces = useSurfaces();
+  const chosen = useData((data) => languageOf(data.settings.locale) ?? "system");
+  return (
+    <View role="radiogroup" aria-label={t("settings.language")} style={surfaces.card}>
+      {Object.entries({ system: t("settings.deviceLanguage"), ...LANGUAGES }).map(
+        ([locale, name], index) => (
+          <TickRow
+            key={locale}
+            role="radio"
+            text={name}
+            ticked={locale === chosen}
+            onPress={() => app.chooseLanguage(locale)}
+            style={index > 0 && surfaces.ruled}
+          />
+        ),
+      )}
+    </View>
+  );
+}
+
+export function SettingsScreen() {
+  const t = useT();
+  const surfaces = useSurfaces();
+  return (
+    <Page inTabs>
+      <ScrollView contentContainerStyle={surfaces.scrolled}>
+        <TabTitle title={t("tabs.settings")} />
+        <Words kind="section" level={2}>
+          {t("settings.notifications")}
+        </Words>
+        <NotificationStatus />
+        <SectionTitle>{t("settings.language")}</SectionTitle>
+        <LanguageChoice />
+        <SectionTitle>{t("settings.data")}</SectionTitle>
+        <View style={surfaces.card}>
+          <LinkRow
+            glyph="share-outline"
+            title={t("backup.export")}
+            under={t("backup.exportHint")}
+            onPress={backupActions(app).exportBackup}
+          />
+          <ImportRow />
+          <DeleteAllRow title={t("backup.deleteAll")} />
+        </View>
+        <SectionTitle>{t("settings.about")}</SectionTitle>
+        <View style={[surfaces.card, surfaces.padded]}>
+          <Words kind="strong">
+            {t("settings.version", { version: Constants.expoConfig?.version })}
+          </Words>
+          <Words ink="quiet">{t("settings.notMedical")}</Words>
+          <Words ink="quiet">{t("settings.privacy")}</Words>
+        </View>
+      </ScrollView>
+    </Page>
+  );
+}
