@@ -1,9 +1,16 @@
 import { takeSharedText } from "@/lib/device/shared-text";
 import { app } from "@/lib/store";
 
-/** Text shared from another app waits in the capture field on Home. */
+/**
+ * Text from a link or from another app waits in the capture field on Home. The link is read here
+ * because the router decodes a phone's links before it splits them, which cuts text at `&`.
+ */
 export function redirectSystemPath({ path }: { path: string }) {
-  if (!/^\w+:\/\/expo-sharing/.test(path)) return path;
-  app.capture.offer(takeSharedText());
+  const [place = "", ...query] = path.split("?");
+  const text = place.includes("://expo-sharing")
+    ? takeSharedText()
+    : new URLSearchParams(query.join("?")).get("capture");
+  if (text === null) return path;
+  app.capture.offer(text);
   return "/";
 }

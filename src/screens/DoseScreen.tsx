@@ -27,7 +27,7 @@ export function DoseScreen({ link }: { link: DoseLink }) {
   const data = useTables("meds", "doseLogs");
   // Settled once, so the screen never turns into another day's dose while it is open.
   const [name] = useState(() => doseNamedBy(link, app.ledger.context()));
-  const dose = name && findDose(data, name, moment.zone);
+  const dose = name && findDose(data, name, moment);
   if (!dose) return <Gone backTo="/meds" />;
 
   const { med, log } = dose;

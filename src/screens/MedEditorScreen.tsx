@@ -32,6 +32,8 @@ export function MedEditorScreen({ id, record }: EditedProps<Med>) {
   const { control, handleSubmit } = useForm({
     defaultValues: { name, note, scheduleType, times, weekdays, active },
     resolver: valibotResolver(medForm),
+    // Otherwise the weekday check waits until every other field is right.
+    criteriaMode: "all",
   });
   const { isDirty } = useFormState({ control });
   const { field: isActive } = useController({ control, name: "active" });

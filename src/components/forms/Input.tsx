@@ -1,4 +1,4 @@
-import type { Ref } from "react";
+import { useState, type Ref } from "react";
 import { TextInput, type TextInputProps } from "react-native";
 
 import { gap, lettering, TARGET, themed, usePalette } from "@/theme";
@@ -16,8 +16,13 @@ export type InputProps = TextInputProps & {
 export function Input({ label, onEnter, style, ...rest }: InputProps) {
   const palette = usePalette();
   const styles = useStyles();
+  const end = rest.autoFocus && rest.value?.length;
+  // A field that opens on existing words starts with the caret after them.
+  const [selection, setSelection] = useState(end ? { start: end, end } : undefined);
   return (
     <TextInput
+      selection={selection}
+      onSelectionChange={selection && (() => setSelection(undefined))}
       aria-label={label}
       autoComplete="off"
       enterKeyHint="done"

@@ -42,7 +42,7 @@ export function MedCard({ med }: { med: Med }) {
           </Words>
         )}
       </LinkRow>
-      {dosesOn(logs, med, [moment.today], moment.zone).map((dose) => {
+      {dosesOn(logs, med, [moment.today], moment).map((dose) => {
         const isDue = dose.at <= moment.now && !isMarked(dose.log);
         return (
           <Tap

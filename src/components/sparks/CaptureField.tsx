@@ -23,7 +23,8 @@ export function CaptureField() {
   const isInView = useIsFocused();
   const { fontScale } = useWindowDimensions();
   const input = useRef<TextInput>(null);
-  const lastEnter = useRef<LastEnter | null>(null);
+  /** `since` is what has been typed after it. */
+  const lastEnter = useRef<(LastEnter & { since: string }) | null>(null);
   const [hasFocus, setHasFocus] = useState(false);
   const [sentBlank, setSentBlank] = useState(false);
 
@@ -33,29 +34,32 @@ export function CaptureField() {
     input.current?.focus();
   }, [capture, wantsFocus, isInView]);
 
-  const whatIsNew = (reported: string, isEnter: boolean) =>
-    newSinceEnter({ text: reported, at: device.now(), isEnter }, lastEnter.current, CLEARS_LATE);
+  const currentText = () => capture.draft.getState().text;
+
+  function whatIsNew(reported: string, isEnter: boolean) {
+    // Words that a failed save or an Undo has put back are no echo.
+    const last = lastEnter.current?.since === currentText() ? lastEnter.current : null;
+    return newSinceEnter({ text: reported, at: device.now(), isEnter }, last, CLEARS_LATE);
+  }
 
   function change(reported: string) {
     const words = whatIsNew(reported, false);
     // Once a report comes through whole, the field has caught up with the last Enter.
-    if (words === reported) lastEnter.current = null;
+    lastEnter.current = words === reported ? null : { ...lastEnter.current!, since: words };
     setSentBlank(false);
     capture.type(words);
   }
 
   function enter(reported: string) {
     const words = whatIsNew(reported, true);
-    const unannounced = words !== capture.draft.getState().text;
+    const unannounced = words !== currentText();
     if (capture.submit(words))
-      lastEnter.current = { text: reported, at: device.now(), unannounced };
+      lastEnter.current = { text: reported, at: device.now(), unannounced, since: "" };
   }
 
   function send() {
-    const words = capture.draft.getState().text;
-    setSentBlank(words.trim() === "");
-    if (capture.submit(words))
-      lastEnter.current = { text: words, at: device.now(), unannounced: false };
+    setSentBlank(currentText().trim() === "");
+    enter(currentText());
     input.current?.focus();
   }
 

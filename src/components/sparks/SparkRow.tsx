@@ -96,10 +96,7 @@ function Rewording({ text, onEnd }: { text: string; onEnd(): void }) {
         <Button
           look="quiet"
           label={t("common.cancel")}
-          onAct={async () => {
-            cancel();
-            onEnd();
-          }}
+          onAct={async () => (await cancel()) && onEnd()}
         />
       </View>
     </View>

@@ -1,11 +1,12 @@
-import { useLocalSearchParams, useNavigation } from "expo-router";
+import { useNavigation, useRoute } from "expo-router";
 import { useEffect } from "react";
 
 import { app } from "@/lib/store";
 import { HomeScreen } from "@/screens/HomeScreen";
 
 export default function HomeRoute() {
-  const { capture } = useLocalSearchParams<{ capture?: string | string[] }>();
+  // `useLocalSearchParams` decodes a second time, which would change text that holds a `%`.
+  const { capture } = (useRoute().params ?? {}) as { capture?: string | string[] };
   const navigation = useNavigation<{ setParams(params: object): void }>();
   const text = capture === undefined ? undefined : [capture].flat().join("\n");
 
