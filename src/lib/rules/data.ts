@@ -49,8 +49,9 @@ export const emptyData = (now: number): Data =>
     welcomeOn: null,
   });
 
-/** An instant, the named time zone it is seen from, and the date there. */
-export type Moment = { now: number; zone: string; today: string };
+/** A named time zone, and the date there. */
+export type Today = { zone: string; today: string };
+export type Moment = Today & { now: number };
 
 export const momentAt = (now: number, zone: string): Moment => ({
   now,

@@ -1,11 +1,11 @@
 import { daysBetween, isoOf } from "./calendar";
-import { accept, type Change, type Data, type Moment, type Outcome } from "./data";
+import { accept, type Change, type Data, type Moment, type Outcome, type Today } from "./data";
 import type { Settings } from "./records";
 import { dayAt } from "./zone";
 
 const DAYS_AWAY = 3;
 
-export const isWelcomedBack = (settings: Settings, { today, zone }: Omit<Moment, "now">) =>
+export const isWelcomedBack = (settings: Settings, { today, zone }: Today) =>
   settings.welcomeOn === today ||
   daysBetween(dayAt(Date.parse(settings.lastOpenedAt), zone), today) >= DAYS_AWAY;
 

@@ -1,6 +1,7 @@
 import { DAY, isoOf } from "./calendar";
 import { accept, refuse, type Context, type Data, type Moment, type Outcome } from "./data";
 import {
+  activeFrom,
   awaitedDoses,
   doseKey,
   findDose,
@@ -41,8 +42,8 @@ export function catchUpDoses(data: Data, context: Context): Outcome {
   const doseLogs = all.flatMap((med) => missingLogs(data, med, context));
   // A med saved while the clock ran ahead would otherwise stay silent until that date.
   const meds = all
-    .filter((med) => Date.parse(med.activeSince) > context.now)
-    .map((med) => ({ ...med, activeSince: isoOf(context.now) }));
+    .filter((med) => med.activeSince.at > context.now)
+    .map((med) => ({ ...med, ...activeFrom(context) }));
   return doseLogs.length + meds.length
     ? accept({ put: { doseLogs, meds } })
     : refuse("nothingToDo");
@@ -53,7 +54,7 @@ const withLog = (dose: Dose, fields: Partial<DoseLog>, context: Context) =>
 
 /** The first mark stands: a second tap, or one from a stale notification, changes nothing. */
 export function markDose(data: Data, name: DoseName, status: Mark, context: Context): Outcome {
-  const dose = findDose(data, name, context.zone);
+  const dose = findDose(data, name, context);
   if (!dose || isMarked(dose.log) || dose.date > context.today) return refuse("nothingToDo");
   return withLog(dose, { status, actedAt: isoOf(context.now) }, context);
 }
@@ -64,7 +65,7 @@ export function correctDose(
   to: Mark | "pending",
   context: Context,
 ): Outcome {
-  const dose = findDose(data, name, context.zone);
+  const dose = findDose(data, name, context);
   if (!dose || !isMarked(dose.log) || dose.log?.status === to) return refuse("nothingToDo");
   return withLog(
     dose,
@@ -78,7 +79,7 @@ export const canSnooze = (data: MedData, dose: Dose, moment: Moment) =>
   awaitedDoses(data.doseLogs, dose.med, moment).some((one) => doseKey(one) === doseKey(dose));
 
 export function snoozeDose(data: Data, name: DoseName, context: Context): Outcome {
-  const dose = findDose(data, name, context.zone);
+  const dose = findDose(data, name, context);
   if (!dose || !canSnooze(data, dose, context)) return refuse("nothingToDo");
   const snoozeCount = (dose.log?.snoozeCount ?? 0) + 1;
   return withLog(dose, { status: "snoozed", actedAt: isoOf(context.now), snoozeCount }, context);

@@ -1,8 +1,8 @@
 import { DAY, daysAround, HOUR, isDay, isTime, MINUTE, weekdayOf } from "./calendar";
-import type { Data, Moment } from "./data";
+import type { Data, Moment, Today } from "./data";
 import type { DoseLog, Med } from "./records";
 import { allRows, remembered, rowById, rowsSince, type Page, type Table } from "./table";
-import { dayAt, instantOf } from "./zone";
+import { dayAt, instantOf, timeAt } from "./zone";
 
 /** A dose is a med, a local date and a time, whatever the time zone. */
 export type DoseName = { medId: string; date: string; time: string };
@@ -26,6 +26,10 @@ export const alertsAt = ({ at, log }: Dose) =>
 export const isSnoozing = (dose: Dose, now: number) =>
   dose.log?.status === "snoozed" && alertsAt(dose) > now;
 
+export const activeFrom = ({ now, today, zone }: Moment): Pick<Med, "activeSince"> => ({
+  activeSince: { at: now, wall: `${today}T${timeAt(now, zone)}` },
+});
+
 export const usualTimesOn = (med: Pick<Med, "scheduleType" | "weekdays" | "times">, day: string) =>
   med.scheduleType === "daily" || med.weekdays.includes(weekdayOf(day)) ? med.times : [];
 
@@ -45,10 +49,18 @@ function logsSince(table: Table<DoseLog>, day: string) {
 }
 
 /** A med's doses on the given days, in order. */
-export function dosesOn(logs: Table<DoseLog>, med: Med, days: string[], zone: string): Dose[] {
+export function dosesOn(
+  logs: Table<DoseLog>,
+  med: Med,
+  days: string[],
+  { today, zone }: Today,
+): Dose[] {
   if (!med.active || days[0] === undefined) return [];
   const logged = logsSince(logs, days[0]);
-  const since = Date.parse(med.activeSince);
+  const since = med.activeSince;
+  // After a flight west, a past day's times read as later instants than they were.
+  const wasActive = ({ at, date, time }: Dose) =>
+    at >= since.at && (date >= today || `${date}T${time}` >= since.wall);
   return days
     .flatMap((date) =>
       timesOn(med, date).map((time) => {
@@ -56,12 +68,12 @@ export function dosesOn(logs: Table<DoseLog>, med: Med, days: string[], zone: st
         return { ...name, med, at: instantOf(date, time, zone), log: logged.get(doseKey(name)) };
       }),
     )
-    .filter((dose) => dose.at >= since || dose.log);
+    .filter((dose) => dose.log || wasActive(dose));
 }
 
 /** The doses of the last week whose time has come, in order. */
 export const pastDoses = (logs: Table<DoseLog>, med: Med, { now, today, zone }: Moment) =>
-  dosesOn(logs, med, daysAround(today, -LOOKBACK_DAYS, 0), zone).filter(
+  dosesOn(logs, med, daysAround(today, -LOOKBACK_DAYS, 0), { today, zone }).filter(
     (dose) => dose.at <= now && dose.at > now - LOOKBACK_DAYS * DAY - HOUR,
   );
 
@@ -76,7 +88,7 @@ export const dosesDueNow = (data: MedData, moment: Moment): Dose[] =>
 /** The unmarked doses that may have a notification: today's, and the latest from an earlier day. */
 export function awaitedDoses(logs: Table<DoseLog>, med: Med, moment: Moment): Dose[] {
   const past = pastDoses(logs, med, moment);
-  const movedOn = dosesOn(logs, med, [moment.today], moment.zone).some(({ log }) => isMarked(log));
+  const movedOn = dosesOn(logs, med, [moment.today], moment).some(({ log }) => isMarked(log));
   return past.filter(
     (dose) =>
       !isMarked(dose.log) &&
@@ -85,17 +97,17 @@ export function awaitedDoses(logs: Table<DoseLog>, med: Med, moment: Moment): Do
 }
 
 export const nextDose = (logs: Table<DoseLog>, med: Med, { now, today, zone }: Moment) =>
-  dosesOn(logs, med, daysAround(today, 0, 8), zone).find(
+  dosesOn(logs, med, daysAround(today, 0, 8), { today, zone }).find(
     (one) => one.at > now && !isMarked(one.log),
   );
 
 /** The dose that a link or a tap names. One that was logged outlives a change of schedule. */
-export function findDose(data: MedData, name: DoseName, zone: string): Dose | undefined {
+export function findDose(data: MedData, name: DoseName, day: Today): Dose | undefined {
   const med = rowById(data.meds, name.medId);
   if (!med) return undefined;
   const log = logsSince(data.doseLogs, name.date).get(doseKey(name));
-  if (log) return { ...name, med, log, at: instantOf(name.date, name.time, zone) };
-  return dosesOn(data.doseLogs, med, [name.date], zone).find((dose) => dose.time === name.time);
+  if (log) return { ...name, med, log, at: instantOf(name.date, name.time, day.zone) };
+  return dosesOn(data.doseLogs, med, [name.date], day).find((dose) => dose.time === name.time);
 }
 
 export type DoseLink = Partial<DoseName> & { weekday?: string };

@@ -1,5 +1,5 @@
 import { afterInterval, daysBetween, isoOf } from "./calendar";
-import { accept, refuse, type Context, type Data, type Moment, type Outcome } from "./data";
+import { accept, refuse, type Context, type Data, type Outcome, type Today } from "./data";
 import type { KeeperForm } from "./forms";
 import type { Keeper, KeeperLog } from "./records";
 import { allRows, remembered, rowById, type Page, type Table } from "./table";
@@ -22,7 +22,7 @@ export function dueDate(keeper: Keeper, zone: string): string {
   return known.get(zone)!;
 }
 
-export function dated(keeper: Keeper, { today, zone }: Omit<Moment, "now">): DatedKeeper {
+export function dated(keeper: Keeper, { today, zone }: Today): DatedKeeper {
   const due = dueDate(keeper, zone);
   if (keeper.lastDoneAt === today) return { keeper, due, stage: "doneToday" };
   if (due < today) return { keeper, due, stage: "ready" };
@@ -30,14 +30,14 @@ export function dated(keeper: Keeper, { today, zone }: Omit<Moment, "now">): Dat
 }
 
 /** By due date, with those done today last. */
-export function keepersInOrder(table: Table<Keeper>, day: Omit<Moment, "now">): DatedKeeper[] {
+export function keepersInOrder(table: Table<Keeper>, day: Today): DatedKeeper[] {
   const rank = ({ stage }: DatedKeeper) => Number(stage === "doneToday");
   return allRows(table)
     .map((keeper) => dated(keeper, day))
     .sort((a, b) => rank(a) - rank(b) || Number(a.due > b.due) - Number(a.due < b.due));
 }
 
-export const dueKeepers = (table: Table<Keeper>, day: Omit<Moment, "now">) =>
+export const dueKeepers = (table: Table<Keeper>, day: Today) =>
   keepersInOrder(table, day).filter(({ due }) => due <= day.today);
 
 const keeperIdsOn = remembered(

@@ -1,7 +1,7 @@
-import { isoOf, wallClock } from "./calendar";
+import { wallClock } from "./calendar";
 import { accept, refuse, type Context, type Data, type Outcome } from "./data";
 import { missingLogs } from "./dose-marks";
-import { dosesOn, isMarked, timesOn, usualTimesOn, type Dose } from "./doses";
+import { activeFrom, dosesOn, isMarked, timesOn, usualTimesOn, type Dose } from "./doses";
 import type { MedForm } from "./forms";
 import type { Med } from "./records";
 import { rowById } from "./table";
@@ -30,7 +30,7 @@ function replacements(dropped: Dose[], added: string[]): [Dose, string | undefin
 function timesForEditedDay(data: Data, before: Med, form: MedForm, context: Context): string[] {
   const { today, zone, now } = context;
   const usual = usualTimesOn(form, today);
-  const doses = dosesOn(data.doseLogs, { ...before, active: true }, [today], zone);
+  const doses = dosesOn(data.doseLogs, { ...before, active: true }, [today], context);
   const dropped = doses.filter((dose) => !usual.includes(dose.time));
   const added = usual.filter((time) => !timesOn(before, today).includes(time));
   const times = new Set(usual);
@@ -52,7 +52,7 @@ export function saveMed(data: Data, id: string, form: MedForm, context: Context)
   if (before && scheduleOf(before) === scheduleOf(form)) {
     return accept({ put: { meds: [{ ...before, ...fields }] } });
   }
-  const med: Med = { ...fields, activeSince: isoOf(context.now) };
+  const med: Med = { ...fields, ...activeFrom(context) };
   if (!before) return accept({ put: { meds: [med] } });
   const editedDay = { date: context.today, times: timesForEditedDay(data, before, form, context) };
   // Doses that came due under the old schedule stay doses through their logs.

@@ -160,7 +160,7 @@ export type Routine = v.InferOutput<typeof routineSchema>;
 export type RoutineStep = v.InferOutput<typeof routineStepSchema>;
 export type RoutineRun = v.InferOutput<typeof routineRunSchema>;
 /** No dose falls before `activeSince`: when the med was last rescheduled, switched on or imported. */
-export type Med = v.InferOutput<typeof medSchema> & { activeSince: string };
+export type Med = v.InferOutput<typeof medSchema> & { activeSince: { at: number; wall: string } };
 export type DoseLog = v.InferOutput<typeof doseLogSchema> & { date: string; time: string };
 export type Keeper = v.InferOutput<typeof keeperSchema>;
 export type KeeperLog = v.InferOutput<typeof keeperLogSchema>;

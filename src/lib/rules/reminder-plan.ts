@@ -128,7 +128,7 @@ export function planReminders(data: Data, moment: Moment, reach: Reach): Plan {
 
   // One more week than is scheduled, to find the first dose that is left out.
   const days = daysAround(today, 0, reach.daysAhead + 7);
-  const coming = byTime(meds.flatMap((med) => dosesOn(data.doseLogs, med, days, zone))).filter(
+  const coming = byTime(meds.flatMap((med) => dosesOn(data.doseLogs, med, days, moment))).filter(
     (dose) => dose.at > now && !isMarked(dose.log),
   );
   const wanted = new Set(coming.map(doseKey));

@@ -9,6 +9,7 @@ import {
   type Rows,
   type TableName,
 } from "../rules/data";
+import { activeFrom } from "../rules/doses";
 import { LIMITS, SCHEMA_VERSION } from "../rules/limits";
 import * as records from "../rules/records";
 import { allRows, groupedBy, tableOf } from "../rules/table";
@@ -129,11 +130,12 @@ export function readBackup(bytes: Uint8Array): Backup {
 }
 
 /** What belongs to the old device stays behind: its permission, notification ids and last open. */
-export function dataFromBackup(backup: Backup, current: Data, { now, zone }: Moment): Data {
+export function dataFromBackup(backup: Backup, current: Data, moment: Moment): Data {
+  const { now, zone } = moment;
   const medNames = new Map(backup.meds.map((med) => [med.id, med.name]));
   const rows: { [N in TableName]: Rows[N][] } = {
     ...backup,
-    meds: backup.meds.map((med) => ({ ...med, activeSince: isoOf(now) })),
+    meds: backup.meds.map((med) => ({ ...med, ...activeFrom(moment) })),
     doseLogs: backup.doseLogs.map((log) => ({
       ...log,
       notificationId: null,

@@ -85,7 +85,7 @@ export function createApp(device: Device) {
 
     leaveFront() {
       presence.leave();
-      void rewording.save();
+      rewording.keep();
       void capture.keepIfUnwritten();
     },
   };

@@ -38,7 +38,12 @@ export function createReminderSync(
     const [pending, showing] = await Promise.all([reminders.pending(), reminders.showing()]);
     const data = ledger.data();
     const context = ledger.context();
-    const plan = planReminders(data, context, reminders.reach);
+    const onTheirWay = pending.filter(
+      ({ fireAt, repeat }) =>
+        !repeat && fireAt <= context.now && context.now - fireAt < LATE_ALARM_MS,
+    );
+    const budget = reminders.reach.budget - onTheirWay.length;
+    const plan = planReminders(data, context, { ...reminders.reach, budget });
     status.setState({ shortOfAWeek: plan.shortOfAWeek });
 
     function optionsFor(alert: Alert): NoticeOptions {
@@ -53,12 +58,9 @@ export function createReminderSync(
       };
     }
 
-    const wanted = new Set(plan.schedule.map(({ id }) => id));
-    for (const { id, fireAt, repeat } of pending) {
-      const late = context.now - fireAt;
-      const isOnItsWay = !repeat && plan.mayStay.has(id) && late >= 0 && late < LATE_ALARM_MS;
-      if (!wanted.has(id) && !isOnItsWay) await attempt(reminders.cancel(id));
-    }
+    const stillDue = onTheirWay.filter(({ id }) => plan.mayStay.has(id));
+    const wanted = new Set([...plan.schedule, ...stillDue].map(({ id }) => id));
+    for (const { id } of pending) if (!wanted.has(id)) await attempt(reminders.cancel(id));
     for (const { id } of showing) if (!plan.mayStay.has(id)) await attempt(reminders.takeDown(id));
     if (access.permission !== "granted") return;
 
