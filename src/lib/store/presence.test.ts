@@ -1,0 +1,78 @@
+import { DAY, HOUR } from "@/lib/rules/calendar";
+import { isWelcomedBack } from "@/lib/rules/days-away";
+import { Phone, settle, withFakeClock } from "@/testing/phone";
+import { medOf, SAMPLE, SAMPLE_NOW } from "@/testing/sample";
+
+import type { App } from "./app";
+import { t } from "./language";
+
+withFakeClock();
+
+const isWelcomed = (app: App) =>
+  isWelcomedBack(app.ledger.data().settings, app.presence.moment.getState());
+
+test("a first run has no welcome, and neither has an app left open for days", async () => {
+  const app = await new Phone().open();
+  expect(isWelcomed(app)).toBe(false);
+  await jest.advanceTimersByTimeAsync(3 * DAY + HOUR);
+  expect([app.presence.moment.getState().today, isWelcomed(app)]).toEqual(["2027-01-09", false]);
+});
+
+test("reminder work in the background is not an open", async () => {
+  const phone = new Phone().holding({ meds: [medOf("Iron", ["12:00"])] });
+  (await phone.open()).leaveFront();
+  await settle();
+  for (let day = 1; day <= 4; day++) {
+    jest.setSystemTime(SAMPLE_NOW + day * DAY);
+    await phone.start();
+    await phone.local.fireDue(Date.now());
+  }
+  expect(isWelcomed(await phone.open())).toBe(true);
+  expect(isWelcomed(await phone.open())).toBe(true);
+});
+
+test("the language follows the device until one is chosen, and scheduled reminders follow it", async () => {
+  const phone = new Phone().holding(SAMPLE);
+  phone.region = { ...phone.region, languageTags: ["de-DE", "es-MX"], uses24Hours: false };
+  const app = await phone.open();
+  const body = () => phone.local.scheduled.get("dose/iron/2027-01-06/13:00")?.body;
+  expect([t("capture.count", { count: 1 }), t("capture.count", { count: 2 })]).toEqual([
+    "1 chispa",
+    "2 chispas",
+  ]);
+  expect(body()).toMatch(/^Tu dosis \(1:00\sp/);
+  phone.region = { ...phone.region, uses24Hours: true };
+  await app.chooseLanguage("zh");
+  await settle();
+  expect([body(), app.presence.formats.getState().longDay("2027-01-06")]).toEqual([
+    "13:00 的药",
+    "1月6日星期三",
+  ]);
+});
+
+test("with permission denied nothing is scheduled, and granting it schedules all on the next resume", async () => {
+  const phone = new Phone().holding(SAMPLE);
+  phone.local.access.permission = "denied";
+  const app = await phone.open();
+  expect([phone.local.scheduled.size, app.ledger.data().settings.notificationsGranted]).toEqual([
+    0,
+    false,
+  ]);
+  phone.local.access.permission = "granted";
+  await app.enterFront();
+  expect([phone.local.scheduled.size, app.ledger.data().settings.notificationsGranted]).toEqual([
+    21,
+    true,
+  ]);
+});
+
+test("permission is asked when the first reminder is saved, and not before", async () => {
+  const phone = new Phone();
+  phone.local.access.permission = "undetermined";
+  const app = await phone.open();
+  await app.meds.save("off", medOf("Off", ["12:00"], { active: false }));
+  expect(phone.local.access.permission).toBe("undetermined");
+  await app.meds.save("iron", medOf("Iron", ["12:00"]));
+  await settle();
+  expect(phone.local.scheduled.has("dose/iron/2027-01-06/12:00")).toBe(true);
+});

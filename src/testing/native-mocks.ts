@@ -1,0 +1,31 @@
+/* eslint-disable @typescript-eslint/no-require-imports -- mock factories run before imports */
+import { AppRegistry, NativeModules } from "react-native";
+
+jest.mock("react-native-keyboard-controller", () =>
+  require("react-native-keyboard-controller/jest"),
+);
+jest.mock("react-native-worklets", () => require("react-native-worklets/lib/module/mock"));
+jest.mock("react-native-reanimated/mock", () => ({
+  ...jest.requireActual("react-native-reanimated/mock"),
+  useAnimatedRef: () =>
+    require("react").useState(() => Object.assign(() => {}, { current: null }))[0],
+  useComposedEventHandler: () => () => {},
+  useFrameCallback: () => ({ setActive() {} }),
+}));
+// Metro takes this from source, where its worklets can be found.
+jest.mock("react-native-gesture-handler/ReanimatedSwipeable", () =>
+  require("react-native-gesture-handler/src/components/ReanimatedSwipeable"),
+);
+jest.mock("@react-native-community/netinfo", () =>
+  require("@react-native-community/netinfo/jest/netinfo-mock"),
+);
+
+// The Android pickers look for their native halves on import.
+for (const name of ["DatePicker", "TimePicker", "MaterialDatePicker", "MaterialTimePicker"])
+  NativeModules[`RNC${name}`] = {};
+
+/** notifee keeps this object for good, so each test's double is assigned into it. */
+NativeModules.NotifeeApiModule = { ANDROID_API_LEVEL: 34, addListener() {}, removeListeners() {} };
+
+export const headlessTasks = new Map<string, () => (event: unknown) => Promise<void>>();
+AppRegistry.registerHeadlessTask = (name, provider) => void headlessTasks.set(name, provider);
