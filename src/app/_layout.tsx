@@ -1,6 +1,8 @@
+import { useEffect } from "react";
+
 import { AppShell, PlainStack, RouteWatcher } from "@/components/shell/AppShell";
 import { usePhase } from "@/lib/store";
-import { RecoveryScreen } from "@/screens/RecoveryScreen";
+import { Deferred, preloadFormScreens } from "@/screens/Deferred";
 
 export { CrashScreen as ErrorBoundary } from "@/screens/CrashScreen";
 
@@ -8,6 +10,7 @@ const MODALS = ["pick", "dose", "routines/edit", "meds/edit", "keepers/edit"];
 
 export default function RootLayout() {
   const phase = usePhase();
+  useEffect(() => preloadFormScreens(), []);
   return (
     <AppShell>
       {phase === "loading" || phase === "ready" ? (
@@ -16,7 +19,7 @@ export default function RootLayout() {
           <RouteWatcher />
         </>
       ) : (
-        <RecoveryScreen cause={phase} />
+        <Deferred>{({ RecoveryScreen }) => <RecoveryScreen cause={phase} />}</Deferred>
       )}
     </AppShell>
   );

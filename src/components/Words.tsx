@@ -12,8 +12,11 @@ type Props = TextProps & {
 export function Words({ kind = "body", ink = "ink", level, style, ...rest }: Props) {
   const palette = usePalette();
   const heading = level && ({ role: "heading", "aria-level": level } as const);
+  // Large type grows by less, as the system's own titles do.
+  const mostGrowth = kind === "title" || kind === "lead" ? 1.5 : undefined;
   return (
     <Text
+      maxFontSizeMultiplier={mostGrowth}
       {...heading}
       {...rest}
       style={[styles[kind], styles.wraps, { color: palette[ink] }, style]}

@@ -1,10 +1,10 @@
 import { WhenLoaded } from "@/components/shell/AppShell";
-import { SettingsScreen } from "@/screens/SettingsScreen";
+import { Deferred } from "@/screens/Deferred";
 
 export default function SettingsRoute() {
   return (
     <WhenLoaded>
-      <SettingsScreen />
+      <Deferred>{({ SettingsScreen }) => <SettingsScreen />}</Deferred>
     </WhenLoaded>
   );
 }

@@ -1,11 +1,13 @@
 import { Edited } from "@/components/forms/Edited";
 import { WhenLoaded } from "@/components/shell/AppShell";
-import { KeeperEditorScreen } from "@/screens/KeeperEditorScreen";
+import { Deferred } from "@/screens/Deferred";
 
 export default function KeeperEditorRoute() {
   return (
     <WhenLoaded>
-      <Edited table="keepers" editor={KeeperEditorScreen} />
+      <Deferred>
+        {({ KeeperEditorScreen }) => <Edited table="keepers" editor={KeeperEditorScreen} />}
+      </Deferred>
     </WhenLoaded>
   );
 }

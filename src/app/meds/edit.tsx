@@ -1,11 +1,13 @@
 import { Edited } from "@/components/forms/Edited";
 import { WhenLoaded } from "@/components/shell/AppShell";
-import { MedEditorScreen } from "@/screens/MedEditorScreen";
+import { Deferred } from "@/screens/Deferred";
 
 export default function MedEditorRoute() {
   return (
     <WhenLoaded>
-      <Edited table="meds" editor={MedEditorScreen} />
+      <Deferred>
+        {({ MedEditorScreen }) => <Edited table="meds" editor={MedEditorScreen} />}
+      </Deferred>
     </WhenLoaded>
   );
 }

@@ -1,11 +1,13 @@
 import { Edited } from "@/components/forms/Edited";
 import { WhenLoaded } from "@/components/shell/AppShell";
-import { RoutineEditorScreen } from "@/screens/RoutineEditorScreen";
+import { Deferred } from "@/screens/Deferred";
 
 export default function RoutineEditorRoute() {
   return (
     <WhenLoaded>
-      <Edited table="routines" editor={RoutineEditorScreen} />
+      <Deferred>
+        {({ RoutineEditorScreen }) => <Edited table="routines" editor={RoutineEditorScreen} />}
+      </Deferred>
     </WhenLoaded>
   );
 }

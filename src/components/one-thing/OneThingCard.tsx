@@ -14,7 +14,7 @@ import { Tap } from "../Tap";
 import { Words } from "../Words";
 
 const STAGE_GLYPHS = {
-  picked: "sunny-outline",
+  picked: "flag-outline",
   started: "sunny",
   done: "checkmark-circle",
 } as const;
@@ -39,8 +39,8 @@ function NoPick({ offer }: { offer: OneThing | undefined }) {
           <Words kind="lead">{t("oneThing.pick")}</Words>
           <Words ink="quiet">{t("oneThing.pickHint")}</Words>
         </View>
-        <View style={styles.sun}>
-          <Glyph name="sunny-outline" size={28} ink="onAccent" />
+        <View style={styles.disc}>
+          <Glyph name="flag-outline" size={28} ink="onAccent" />
         </View>
       </Tap>
       {offer && (
@@ -139,7 +139,7 @@ const useStyles = themed((palette) => ({
   prompt: { flexDirection: "row", alignItems: "center", borderRadius: corner.l },
   tall: { minHeight: 156 },
   words: { gap: gap.xs },
-  sun: { padding: gap.l, borderRadius: corner.pill, backgroundColor: palette.accent },
+  disc: { padding: gap.l, borderRadius: corner.pill, backgroundColor: palette.accent },
   stage: { flexDirection: "row", alignItems: "center", gap: gap.s },
   actions: { marginTop: gap.xs },
   main: { flexGrow: 1 },

@@ -98,6 +98,6 @@ const useStyles = themed((palette) => ({
     backgroundColor: palette.panel,
   },
   handle: { width: TARGET, height: TARGET, alignItems: "center", justifyContent: "center" },
-  text: { flexGrow: 1, flexShrink: 1, flexBasis: 160 },
+  text: { flexGrow: 1, flexShrink: 1, flexBasis: 116 },
   buttons: { flexDirection: "row" },
 }));

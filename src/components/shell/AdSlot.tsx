@@ -48,7 +48,7 @@ export function AdSlot({ ad, isCovered }: { ad: Ad; isCovered: boolean }) {
   const styles = useStyles();
   // Under an editor the ad is gone but its room is kept, so nothing jumps on the way back.
   return (
-    <View style={[styles.room, { height: ad.height + gap.s }]}>
+    <View style={[styles.room, { height: ad.height + gap.m }]}>
       {!isCovered && (
         <View testID="ad-slot" role="complementary" aria-label={t("ad")} style={styles.placeholder}>
           <Words kind="caption" ink="quiet">
@@ -64,6 +64,7 @@ const useStyles = themed((palette) => ({
   room: {
     alignItems: "center",
     paddingHorizontal: gap.l,
+    paddingTop: gap.xs,
     paddingBottom: gap.s,
     backgroundColor: palette.page,
   },

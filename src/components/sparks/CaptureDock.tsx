@@ -6,6 +6,7 @@ import { useData, usePhase, useT } from "@/lib/store";
 import { corner, gap } from "@/theme";
 
 import { Glyph } from "../Glyph";
+import { useSurfaces } from "../surfaces";
 import { Tap } from "../Tap";
 import { Words } from "../Words";
 import { CaptureField } from "./CaptureField";
@@ -32,15 +33,18 @@ function SparkCount() {
   );
 }
 
-export const CaptureDock = () => (
-  <View style={styles.dock}>
-    <SparkCount />
-    <CaptureField />
-  </View>
-);
+export function CaptureDock() {
+  const surfaces = useSurfaces();
+  return (
+    <View style={[surfaces.ruled, styles.dock]}>
+      <SparkCount />
+      <CaptureField />
+    </View>
+  );
+}
 
 const styles = StyleSheet.create({
-  dock: { paddingHorizontal: gap.l, paddingBottom: gap.m },
+  dock: { paddingHorizontal: gap.l, paddingBottom: gap.s },
   status: { alignItems: "flex-start" },
   count: {
     flexDirection: "row",

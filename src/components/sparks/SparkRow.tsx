@@ -52,7 +52,7 @@ export const SparkRow = memo(function SparkRow({ spark, focus, onRoute }: Props)
           <Button small glyph={route.glyph} label={route.label} about={text} onPress={route.run} />
           <Button
             small
-            glyph="sunny-outline"
+            glyph="flag-outline"
             label={t("sparks.makeOneThing")}
             about={text}
             onAct={pick}
