@@ -1,4 +1,5 @@
-import { Platform, StyleSheet, useColorScheme, type TextStyle } from "react-native";
+import { createContext, useContext } from "react";
+import { Platform, StyleSheet, type TextStyle } from "react-native";
 
 const light = {
   page: "#E9ECE7",
@@ -78,7 +79,8 @@ export const lettering = {
   caption: { fontFamily, fontSize: 12, lineHeight: 17, fontWeight: "600" },
 } as const satisfies Record<string, TextStyle>;
 
-export const useScheme = () => (useColorScheme() === "dark" ? "dark" : "light");
+export const SchemeContext = createContext<keyof typeof PALETTES>("light");
+export const useScheme = () => useContext(SchemeContext);
 export const usePalette = () => PALETTES[useScheme()];
 
 /** A style sheet for each scheme, made on first use. Returns the hook that gives the current one. */

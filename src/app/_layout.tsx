@@ -1,6 +1,7 @@
 import { useEffect } from "react";
 
 import { AppShell, PlainStack, RouteWatcher } from "@/components/shell/AppShell";
+import { Surroundings } from "@/components/shell/Surroundings";
 import { usePhase } from "@/lib/store";
 import { Deferred, preloadFormScreens } from "@/screens/Deferred";
 
@@ -12,15 +13,17 @@ export default function RootLayout() {
   const phase = usePhase();
   useEffect(() => preloadFormScreens(), []);
   return (
-    <AppShell>
-      {phase === "loading" || phase === "ready" ? (
-        <>
-          <PlainStack modals={MODALS} />
-          <RouteWatcher />
-        </>
-      ) : (
-        <Deferred>{({ RecoveryScreen }) => <RecoveryScreen cause={phase} />}</Deferred>
-      )}
-    </AppShell>
+    <Surroundings>
+      <AppShell>
+        {phase === "loading" || phase === "ready" ? (
+          <>
+            <PlainStack modals={MODALS} />
+            <RouteWatcher />
+          </>
+        ) : (
+          <Deferred>{({ RecoveryScreen }) => <RecoveryScreen cause={phase} />}</Deferred>
+        )}
+      </AppShell>
+    </Surroundings>
   );
 }

@@ -31,7 +31,7 @@ export function DoseScreen({ link }: { link: DoseLink }) {
   if (!dose) return <Gone backTo="/meds" />;
 
   const { med, log } = dose;
-  const lastTaken = lastTakenAt(data.doseLogs, med.id);
+  const lastTaken = lastTakenAt(data.doseLogs, med.id, moment.today);
   const other = log?.status === "taken" ? "skipped" : "taken";
 
   const actions = isMarked(log) ? (

@@ -2,14 +2,12 @@ import { router, useFocusEffect } from "expo-router";
 import { useState } from "react";
 
 import { Button } from "@/components/Button";
-import { Empty } from "@/components/Empty";
-import { List } from "@/components/List";
 import { BackBar, Page } from "@/components/Page";
 import { RoutineChooser } from "@/components/sparks/RoutineChooser";
-import { NO_ROW, useRowFocus } from "@/components/sparks/row-focus";
+import { useRowFocus } from "@/components/sparks/row-focus";
 import { SelectionDock } from "@/components/sparks/SelectionDock";
 import { SparkRow } from "@/components/sparks/SparkRow";
-import { SparkSearch, useSparkSearch } from "@/components/sparks/SparkSearch";
+import { FoundSparks, SparkSearch, useSparkSearch } from "@/components/sparks/SparkSearch";
 import { useSurfaces } from "@/components/surfaces";
 import { TickRow } from "@/components/TickRow";
 import type { Spark } from "@/lib/rules/records";
@@ -20,7 +18,8 @@ const saveEditOnLeaving = () => () => void app.rewording.save();
 export function InboxScreen() {
   const t = useT();
   const surfaces = useSurfaces();
-  const { sparks, query, setQuery, isOffered, isSearching } = useSparkSearch("inbox");
+  const search = useSparkSearch("inbox");
+  const { sparks, applied, isOffered } = search;
   const focus = useRowFocus(sparks);
   const [routing, setRouting] = useState<Spark[] | null>(null);
   const [selection, setSelection] = useState<ReadonlySet<string> | null>(null);
@@ -59,7 +58,7 @@ export function InboxScreen() {
     <>
       <BackBar title={t("sparks.title")} backTo="/" action={sortedLink} />
       {(isOffered || selection) && (
-        <SparkSearch query={query} onChange={setQuery}>
+        <SparkSearch search={search}>
           <Button
             label={t(selection ? "common.cancel" : "sparks.select")}
             onPress={toggleSelecting}
@@ -81,9 +80,11 @@ export function InboxScreen() {
 
   return (
     <Page inTabs bar={bar} dock={dock}>
-      <List
-        data={sparks}
-        renderItem={({ item }) =>
+      <FoundSparks
+        query={applied}
+        sparks={sparks}
+        focus={focus}
+        renderRow={(item) =>
           selection ? (
             <TickRow
               testID="spark-row"
@@ -96,13 +97,7 @@ export function InboxScreen() {
             <SparkRow spark={item} focus={focus} onRoute={setRouting} />
           )
         }
-        ListEmptyComponent={
-          <Empty
-            ref={focus.refFor(NO_ROW)}
-            glyph={isSearching ? "search-outline" : "sparkles-outline"}
-            title={t(isSearching ? "sparks.noMatch" : "sparks.empty")}
-          />
-        }
+        empty={{ glyph: "sparkles-outline", title: t("sparks.empty") }}
       />
       {routing && (
         <RoutineChooser

@@ -16,7 +16,6 @@ import { app, usePhase } from "@/lib/store";
 import { usePalette, useScheme } from "@/theme";
 
 import { useReducedMotion, watchReducedMotion } from "../motion";
-import { PlatformRoot } from "../platform/PlatformRoot";
 import { useSurfaces } from "../surfaces";
 import { TapShield } from "../TapShield";
 import { TOUCH_WATCH } from "./touches";
@@ -41,15 +40,13 @@ export function AppShell({ children }: { children: ReactNode }) {
   useEffect(() => watchAppState(), []);
   useEffect(() => watchReducedMotion(), []);
   return (
-    <PlatformRoot>
-      <ThemeProvider value={{ ...base, colors: { ...base.colors, background: page } }}>
-        <StatusBar style="auto" />
-        <View style={surfaces.fill} {...TOUCH_WATCH}>
-          {children}
-          <TapShield />
-        </View>
-      </ThemeProvider>
-    </PlatformRoot>
+    <ThemeProvider value={{ ...base, colors: { ...base.colors, background: page } }}>
+      <StatusBar style="auto" />
+      <View style={surfaces.fill} {...TOUCH_WATCH}>
+        {children}
+        <TapShield />
+      </View>
+    </ThemeProvider>
   );
 }
 

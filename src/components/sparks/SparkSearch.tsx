@@ -1,13 +1,17 @@
-import { useDeferredValue, useState, type ReactNode } from "react";
+import { useDeferredValue, useState, type ReactElement, type ReactNode } from "react";
 import { View } from "react-native";
 
+import type { Spark } from "@/lib/rules/records";
 import { findSparks, sparkLists, type SparkList } from "@/lib/rules/sparks";
 import { useData, useT } from "@/lib/store";
 import { corner, gap, themed } from "@/theme";
 
 import { RoundButton } from "../Button";
+import { Empty } from "../Empty";
 import { Input } from "../forms/Input";
-import { Glyph } from "../Glyph";
+import { Glyph, type GlyphName } from "../Glyph";
+import { List } from "../List";
+import { NO_ROW, type RowFocus } from "./row-focus";
 
 /** A list this short is read at a glance, and stays plain. */
 const SHORT_LIST = 10;
@@ -20,15 +24,42 @@ export function useSparkSearch(list: SparkList) {
   return {
     query,
     setQuery,
+    applied,
     sparks: findSparks(table, list, applied),
-    isSearching: applied.trim() !== "",
     isOffered: query !== "" || sparkLists[list].count(table) > SHORT_LIST,
+    /** A first search folds every text. Run as the field takes focus, it delays no keystroke. */
+    prepare: () => void findSparks(table, list, "a"),
   };
 }
 
-type Props = { query: string; onChange(query: string): void; children?: ReactNode };
+type Search = ReturnType<typeof useSparkSearch>;
 
-export function SparkSearch({ query, onChange, children }: Props) {
+type ListProps = {
+  query: string;
+  sparks: Spark[];
+  focus: RowFocus;
+  renderRow(spark: Spark): ReactElement;
+  empty: { glyph: GlyphName; title: string };
+};
+
+/** Each query starts a list of its own, at the top and with only its first screenful to draw. */
+export function FoundSparks({ query, sparks, focus, renderRow, empty }: ListProps) {
+  const t = useT();
+  const none = query.trim()
+    ? ({ glyph: "search-outline", title: t("sparks.noMatch") } as const)
+    : empty;
+  return (
+    <List
+      key={query}
+      data={sparks}
+      renderItem={({ item }) => renderRow(item)}
+      ListEmptyComponent={<Empty ref={focus.refFor(NO_ROW)} {...none} />}
+    />
+  );
+}
+
+export function SparkSearch({ search, children }: { search: Search; children?: ReactNode }) {
+  const { query, setQuery, prepare } = search;
   const t = useT();
   const styles = useStyles();
   return (
@@ -43,7 +74,8 @@ export function SparkSearch({ query, onChange, children }: Props) {
           autoCapitalize="none"
           autoCorrect={false}
           value={query}
-          onChangeText={onChange}
+          onChangeText={setQuery}
+          onFocus={prepare}
           style={styles.input}
         />
         {query !== "" && (
@@ -51,7 +83,7 @@ export function SparkSearch({ query, onChange, children }: Props) {
             look="quiet"
             glyph="close-circle"
             label={t("sparks.clearSearch")}
-            onPress={() => onChange("")}
+            onPress={() => setQuery("")}
           />
         )}
       </View>

@@ -2,6 +2,7 @@ import { createLocalReminders } from "./local-reminders";
 import type { Reminders } from "./reminders";
 
 const CHECK_EVERY_MS = 1000;
+const AFTER_PAINT_MS = 150;
 
 /** A page cannot schedule anything for after it closes, so these arrive only while it is open. */
 export function createSystemReminders(): Reminders {
@@ -37,7 +38,9 @@ export function createSystemReminders(): Reminders {
       await Promise.all([...open.keys()].map(takeDown));
       await local.cancelAll();
     },
-    permissionStatus() {
+    async permissionStatus() {
+      // Nothing here waits for the system, so a sync would otherwise hold up the next frame.
+      await new Promise((resolve) => setTimeout(resolve, AFTER_PAINT_MS));
       const current = permission();
       access.permission = current === "default" ? "undetermined" : current;
       return local.permissionStatus();

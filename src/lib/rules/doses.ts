@@ -1,7 +1,7 @@
-import { DAY, daysAround, HOUR, isDay, isTime, MINUTE, weekdayOf } from "./calendar";
+import { DAY, daysAround, HOUR, isDay, isTime, MINUTE, shiftDay, weekdayOf } from "./calendar";
 import type { Data, Moment, Today } from "./data";
 import type { DoseLog, Med } from "./records";
-import { allRows, remembered, rowById, rowsSince, type Page, type Table } from "./table";
+import { allRows, remembered, rowById, rowsSince, type Table } from "./table";
 import { dayAt, instantOf, timeAt } from "./zone";
 
 /** A dose is a med, a local date and a time, whatever the time zone. */
@@ -122,17 +122,13 @@ export function doseNamedBy(link: DoseLink, { now, today, zone }: Moment): DoseN
   return date && isDay(date) ? { medId, date, time } : undefined;
 }
 
-const lastTakenOn = remembered((page: Page<DoseLog>) => {
-  const latest = new Map<string, number>();
-  for (const log of page) {
-    if (log?.status !== "taken") continue;
-    const at = Date.parse(log.actedAt ?? log.scheduledFor);
-    latest.set(log.medId, Math.max(at, latest.get(log.medId) ?? at));
+/** Looks through older history only if the med was not taken in the last week. */
+export function lastTakenAt(logs: Table<DoseLog>, medId: string, today: string) {
+  for (const since of [shiftDay(today, -LOOKBACK_DAYS), ""]) {
+    const times = rowsSince(logs, since)
+      .filter((log) => log.medId === medId && log.status === "taken")
+      .map((log) => Date.parse(log.actedAt ?? log.scheduledFor));
+    if (times.length) return times.reduce((a, b) => Math.max(a, b));
   }
-  return latest;
-});
-
-export function lastTakenAt(logs: Table<DoseLog>, medId: string): number | undefined {
-  const times = logs.pages.flatMap((page) => lastTakenOn(page).get(medId) ?? []);
-  return times.length ? Math.max(...times) : undefined;
+  return undefined;
 }

@@ -74,10 +74,10 @@ describe("marking", () => {
     const world = worldWith(["08:00"]).goTo("2027-01-06 08:05");
     take(world, "2027-01-06 08:00");
     expect(take(world.goTo("2027-01-06 09:00"), "2027-01-06 08:00")).toBe("nothingToDo");
-    expect(lastTakenAt(world.data.doseLogs, "iron")).toBe(at("2027-01-06 08:05"));
+    expect(lastTakenAt(world.data.doseLogs, "iron", "2027-03-01")).toBe(at("2027-01-06 08:05"));
     world.run((data, context) => correctDose(data, dose("2027-01-06 08:00"), "skipped", context));
     expect(world.rows.doseLogs).toMatchObject([{ status: "skipped" }]);
-    expect(lastTakenAt(world.data.doseLogs, "iron")).toBeUndefined();
+    expect(lastTakenAt(world.data.doseLogs, "iron", "2027-03-01")).toBeUndefined();
   });
 
   test("is open to today's later doses, and not to tomorrow's", () => {

@@ -1,10 +1,11 @@
-import { useTranslation } from "react-i18next";
+import { createContext, useContext } from "react";
 import { useStore } from "zustand";
 import { useShallow } from "zustand/react/shallow";
 
 import type { Data } from "../rules/data";
 import { createApp, type App } from "./app";
 import type { Device } from "./device";
+import { t } from "./language";
 
 /** The running app, shared by the screens and by notification events. */
 export let app: App;
@@ -37,5 +38,6 @@ export const useDay = () =>
     useShallow(({ today, zone }) => ({ today, zone })),
   );
 
-export const useT = () => useTranslation().t;
+export const TranslateContext = createContext(t);
+export const useT = () => useContext(TranslateContext);
 export const useFormats = () => useStore(app.presence.formats);

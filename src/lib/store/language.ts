@@ -1,7 +1,6 @@
 import "../device/plural-rules";
 
 import { createInstance, type PostProcessorModule } from "i18next";
-import { initReactI18next } from "react-i18next";
 
 import { en } from "@/locales/en";
 import { es } from "@/locales/es";
@@ -30,7 +29,7 @@ const fillOnce: PostProcessorModule = {
     message.replace(/\{(\w+)\}/g, (_, name: string) => String(values[name])),
 };
 
-export const i18n = createInstance().use(fillOnce).use(initReactI18next);
+export const i18n = createInstance().use(fillOnce);
 
 void i18n.init({
   resources: { en: { translation: en }, es: { translation: es }, zh: { translation: zh } },

@@ -9,7 +9,7 @@ import type { Device } from "./device";
 import { t } from "./language";
 import type { Ledger } from "./ledger";
 import type { Presence } from "./presence";
-import { wordsFor } from "./reminder-words";
+import { reminderWords } from "./reminder-words";
 
 export type ReminderStatus = { access: Access | null; shortOfAWeek: boolean; failed: boolean };
 
@@ -48,7 +48,7 @@ export function createReminderSync(
 
     function optionsFor(alert: Alert): NoticeOptions {
       const options = {
-        ...wordsFor(alert, presence.formats.getState()),
+        ...reminderWords(presence.formats.getState())(alert),
         exact: access.exactAlarms,
       };
       // iOS holds a trigger as a wall-clock reading, so each is made again in a new zone.

@@ -1,0 +1,22 @@
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { useColorScheme } from "react-native";
+
+import { TranslateContext } from "@/lib/store";
+import { i18n } from "@/lib/store/language";
+import { SchemeContext } from "@/theme";
+
+import { PlatformRoot } from "../platform/PlatformRoot";
+
+/** Watches the language and colour scheme once. A subscription in every row would slow lists. */
+export function Surroundings({ children }: { children: ReactNode }) {
+  const { t } = useTranslation(undefined, { i18n });
+  const scheme = useColorScheme() === "dark" ? "dark" : "light";
+  return (
+    <SchemeContext value={scheme}>
+      <TranslateContext value={t}>
+        <PlatformRoot>{children}</PlatformRoot>
+      </TranslateContext>
+    </SchemeContext>
+  );
+}
