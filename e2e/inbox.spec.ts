@@ -181,6 +181,8 @@ test("10,000 sparks are searched and scrolled with a few screenfuls of elements"
   sparks[0]!.text = "the very first thought";
   await openWith(page, { sparks }, "/sparks");
   await shown(page, "spark-row").first().hover();
+  await page.clock.runFor(3000);
+  expect(await shown(page, "spark-row").count()).toBeLessThan(30);
   for (let turn = 0; turn < 15; turn++) await page.mouse.wheel(0, 1500);
   await expect(shown(page, "spark-row").first()).toBeAttached();
   expect(await page.locator("*").count()).toBeLessThan(1500);

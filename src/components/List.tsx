@@ -1,4 +1,6 @@
-import { FlatList, type FlatListProps } from "react-native";
+import { FlatList, StyleSheet, View, type FlatListProps } from "react-native";
+
+import { gap } from "@/theme";
 
 import { useSurfaces } from "./surfaces";
 
@@ -13,7 +15,24 @@ export const WINDOWED = {
   removeClippedSubviews: false,
 } as const;
 
+/** The space belongs to a cell. With a `gap`, the list loses its place and mounts row after row. */
+const Between = () => <View style={styles.between} />;
+
 export function List<T>(props: FlatListProps<T>) {
   const surfaces = useSurfaces();
-  return <FlatList {...WINDOWED} contentContainerStyle={surfaces.scrolled} {...props} />;
+  return (
+    <FlatList
+      {...WINDOWED}
+      contentContainerStyle={[surfaces.scrolled, styles.noGap]}
+      ListHeaderComponentStyle={styles.header}
+      ItemSeparatorComponent={Between}
+      {...props}
+    />
+  );
 }
+
+const styles = StyleSheet.create({
+  noGap: { gap: 0 },
+  between: { height: gap.s },
+  header: { marginBottom: gap.s },
+});

@@ -6,6 +6,7 @@ import { TranslateContext } from "@/lib/store";
 import { i18n } from "@/lib/store/language";
 import { SchemeContext } from "@/theme";
 
+import { GlyphFont } from "../Glyph";
 import { PlatformRoot } from "../platform/PlatformRoot";
 
 /** Watches the language and colour scheme once. A subscription in every row would slow lists. */
@@ -15,7 +16,9 @@ export function Surroundings({ children }: { children: ReactNode }) {
   return (
     <SchemeContext value={scheme}>
       <TranslateContext value={t}>
-        <PlatformRoot>{children}</PlatformRoot>
+        <GlyphFont>
+          <PlatformRoot>{children}</PlatformRoot>
+        </GlyphFont>
       </TranslateContext>
     </SchemeContext>
   );
