@@ -25,6 +25,19 @@ module.exports = defineConfig([
   { ignores: [".expo/**", "dist/**", "dist-native/**", "android/**", "ios/**", "expo-env.d.ts"] },
   expo,
   {
+    rules: {
+      "import/order": [
+        "error",
+        {
+          "newlines-between": "always",
+          groups: ["builtin", "external", "internal", ["parent", "sibling", "index"]],
+          pathGroups: [{ pattern: "@/**", group: "internal" }],
+          alphabetize: { order: "asc", caseInsensitive: true },
+        },
+      ],
+    },
+  },
+  {
     files: ["src/**/*.{ts,tsx}"],
     ignores: ["**/*.test.*"],
     rules: { "import/no-restricted-paths": ["error", { zones }] },

@@ -1,5 +1,6 @@
 const { mkdir, writeFile } = require("node:fs/promises");
 const { dirname, join } = require("node:path");
+
 const { withDangerousMod } = require("expo/config-plugins");
 
 /** Writes XML files, named by their paths under the Android project's `res` folder. */

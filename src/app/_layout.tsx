@@ -1,6 +1,8 @@
 import { useEffect } from "react";
 
-import { AppShell, PlainStack, RouteWatcher } from "@/components/shell/AppShell";
+import { AppShell } from "@/components/shell/AppShell";
+import { PlainStack } from "@/components/shell/PlainStack";
+import { RouteWatcher } from "@/components/shell/RouteWatcher";
 import { Surroundings } from "@/components/shell/Surroundings";
 import { usePhase } from "@/lib/store";
 import { Deferred, preloadFormScreens } from "@/screens/Deferred";

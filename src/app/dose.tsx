@@ -1,6 +1,6 @@
 import { useLocalSearchParams } from "expo-router";
 
-import { WhenLoaded } from "@/components/shell/AppShell";
+import { WhenLoaded } from "@/components/shell/WhenLoaded";
 import type { DoseLink } from "@/lib/rules/doses";
 import { DoseScreen } from "@/screens/DoseScreen";
 

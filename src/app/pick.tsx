@@ -1,4 +1,4 @@
-import { WhenLoaded } from "@/components/shell/AppShell";
+import { WhenLoaded } from "@/components/shell/WhenLoaded";
 import { PickScreen } from "@/screens/PickScreen";
 
 export default function PickRoute() {

@@ -7,7 +7,8 @@ import { corner, gap, themed } from "@/theme";
 
 import { Button } from "./Button";
 import { Glyph, type GlyphName } from "./Glyph";
-import { Frame, leaveFor, Page } from "./Page";
+import { Frame, Page } from "./Page";
+import { leaveFor } from "./titles";
 import { Words } from "./Words";
 
 type Props = {

@@ -6,7 +6,8 @@ import { gap } from "@/theme";
 
 import { Button } from "./Button";
 import { List } from "./List";
-import { Page, TabTitle } from "./Page";
+import { Page } from "./Page";
+import { TabTitle } from "./titles";
 
 type Props<T> = {
   title: string;

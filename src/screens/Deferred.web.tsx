@@ -1,6 +1,6 @@
 import { useEffect, useState, type ReactNode } from "react";
 
-type FormScreens = typeof import("./form-screens");
+import type { FormScreens } from "./Deferred";
 
 const AFTER_START_MS = 1500;
 

@@ -1,8 +1,9 @@
 import { router, useFocusEffect } from "expo-router";
 import { useState } from "react";
+import { StyleSheet } from "react-native";
 
 import { Button } from "@/components/Button";
-import { BackBar, Page } from "@/components/Page";
+import { Page } from "@/components/Page";
 import { RoutineChooser } from "@/components/sparks/RoutineChooser";
 import { useRowFocus } from "@/components/sparks/row-focus";
 import { SelectionDock } from "@/components/sparks/SelectionDock";
@@ -10,6 +11,7 @@ import { SparkRow } from "@/components/sparks/SparkRow";
 import { FoundSparks, SparkSearch, useSparkSearch } from "@/components/sparks/SparkSearch";
 import { useSurfaces } from "@/components/surfaces";
 import { TickRow } from "@/components/TickRow";
+import { BackBar } from "@/components/titles";
 import type { Spark } from "@/lib/rules/records";
 import { app, useT } from "@/lib/store";
 
@@ -91,7 +93,7 @@ export function InboxScreen() {
               text={item.text}
               ticked={selection.has(item.id)}
               onPress={() => toggle(item.id)}
-              style={surfaces.card}
+              style={[surfaces.card, styles.selectable]}
             />
           ) : (
             <SparkRow spark={item} focus={focus} onRoute={setRouting} />
@@ -113,3 +115,6 @@ export function InboxScreen() {
     </Page>
   );
 }
+
+// As tall as a row with its actions, so the list keeps its place when Select starts and ends.
+const styles = StyleSheet.create({ selectable: { paddingVertical: 36 } });

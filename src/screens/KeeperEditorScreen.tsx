@@ -4,6 +4,7 @@ import { StyleSheet, View } from "react-native";
 
 import { RoundButton } from "@/components/Button";
 import { Chips } from "@/components/forms/Chips";
+import type { EditedProps } from "@/components/forms/Edited";
 import {
   DeleteRow,
   Editor,
@@ -11,7 +12,6 @@ import {
   EditorSection,
   useEditor,
 } from "@/components/forms/Editor";
-import type { EditedProps } from "@/components/forms/Edited";
 import { FlawLine } from "@/components/forms/Field";
 import { FormField } from "@/components/forms/FormField";
 import { WhenInput } from "@/components/platform/WhenInput";

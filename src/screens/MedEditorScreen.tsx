@@ -1,6 +1,7 @@
 import { valibotResolver } from "@hookform/resolvers/valibot";
 import { useController, useForm, useFormState } from "react-hook-form";
 
+import type { EditedProps } from "@/components/forms/Edited";
 import {
   DeleteRow,
   Editor,
@@ -8,7 +9,6 @@ import {
   EditorSection,
   useEditor,
 } from "@/components/forms/Editor";
-import type { EditedProps } from "@/components/forms/Edited";
 import { FormField } from "@/components/forms/FormField";
 import { Toggle } from "@/components/forms/Toggle";
 import { DaysFields, TimesFields, USUAL_TIMES } from "@/components/meds/ScheduleFields";

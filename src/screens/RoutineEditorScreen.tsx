@@ -4,8 +4,8 @@ import { useFieldArray, useForm, useFormState } from "react-hook-form";
 import { View } from "react-native";
 
 import { Button } from "@/components/Button";
-import { DeleteRow, Editor, EditorSection, useEditor } from "@/components/forms/Editor";
 import type { EditedProps } from "@/components/forms/Edited";
+import { DeleteRow, Editor, EditorSection, useEditor } from "@/components/forms/Editor";
 import { FlawLine } from "@/components/forms/Field";
 import { FormField } from "@/components/forms/FormField";
 import { DragList } from "@/components/platform/DragList";

@@ -3,10 +3,11 @@ import { ScrollView, StyleSheet, View } from "react-native";
 
 import { Button } from "@/components/Button";
 import { Gone } from "@/components/Empty";
-import { BackBar, leaveFor, Page } from "@/components/Page";
+import { Page } from "@/components/Page";
 import { RunProgress, useRun } from "@/components/routines/RunProgress";
 import { useSurfaces } from "@/components/surfaces";
 import { TickRow } from "@/components/TickRow";
+import { BackBar, leaveFor } from "@/components/titles";
 import { rowById } from "@/lib/rules/table";
 import { app, useData, useT } from "@/lib/store";
 import { gap } from "@/theme";

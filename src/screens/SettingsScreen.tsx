@@ -4,10 +4,11 @@ import { useStore } from "zustand";
 
 import { hindranceOf, RemedyButton } from "@/components/AccessBanner";
 import { LinkRow } from "@/components/LinkRow";
-import { Page, SectionTitle, TabTitle } from "@/components/Page";
+import { Page } from "@/components/Page";
 import { DeleteAllRow, ImportRow } from "@/components/settings/DataControls";
 import { useSurfaces } from "@/components/surfaces";
 import { TickRow } from "@/components/TickRow";
+import { SectionTitle, TabTitle } from "@/components/titles";
 import { Words } from "@/components/Words";
 import { app, useData, useT } from "@/lib/store";
 import { backupActions } from "@/lib/store/backup-actions";

@@ -1,7 +1,8 @@
-import { BackBar, Page } from "@/components/Page";
+import { Page } from "@/components/Page";
 import { useRowFocus } from "@/components/sparks/row-focus";
 import { SortedRow } from "@/components/sparks/SortedRow";
 import { FoundSparks, SparkSearch, useSparkSearch } from "@/components/sparks/SparkSearch";
+import { BackBar } from "@/components/titles";
 import { useT } from "@/lib/store";
 
 export function SortedScreen() {

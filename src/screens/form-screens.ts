@@ -1,4 +1,4 @@
-// The screens that need the form and schema libraries. `Deferred` loads them together.
+// The screens that need the form and schema libraries, which capture does not wait for.
 export { KeeperEditorScreen } from "./KeeperEditorScreen";
 export { MedEditorScreen } from "./MedEditorScreen";
 export { RecoveryScreen } from "./RecoveryScreen";

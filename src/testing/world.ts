@@ -1,7 +1,7 @@
 import { applyChange, momentAt, type Context, type Data, type Rule } from "@/lib/rules/data";
 import { allRows } from "@/lib/rules/table";
-import type { Backup } from "@/lib/storage/backup";
 import { instantOf } from "@/lib/rules/zone";
+import type { Backup } from "@/lib/storage/backup";
 
 import { backupOf, SAMPLE_ZONE } from "./sample";
 import { dataFrom } from "./stored";

@@ -1,4 +1,4 @@
-import { WhenLoaded } from "@/components/shell/AppShell";
+import { WhenLoaded } from "@/components/shell/WhenLoaded";
 import { KeepersScreen } from "@/screens/KeepersScreen";
 
 export default function KeepersRoute() {

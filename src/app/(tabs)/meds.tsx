@@ -1,4 +1,4 @@
-import { WhenLoaded } from "@/components/shell/AppShell";
+import { WhenLoaded } from "@/components/shell/WhenLoaded";
 import { MedsScreen } from "@/screens/MedsScreen";
 
 export default function MedsRoute() {

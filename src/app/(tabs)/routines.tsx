@@ -1,4 +1,4 @@
-import { WhenLoaded } from "@/components/shell/AppShell";
+import { WhenLoaded } from "@/components/shell/WhenLoaded";
 import { RoutinesScreen } from "@/screens/RoutinesScreen";
 
 export default function RoutinesRoute() {

@@ -1,4 +1,4 @@
-import { WhenLoaded } from "@/components/shell/AppShell";
+import { WhenLoaded } from "@/components/shell/WhenLoaded";
 import { Deferred } from "@/screens/Deferred";
 
 export default function SettingsRoute() {

@@ -1,6 +1,6 @@
 import { useLocalSearchParams } from "expo-router";
 
-import { WhenLoaded } from "@/components/shell/AppShell";
+import { WhenLoaded } from "@/components/shell/WhenLoaded";
 import { KeeperScreen } from "@/screens/KeeperScreen";
 
 export default function KeeperRoute() {

@@ -1,5 +1,5 @@
 import { Edited } from "@/components/forms/Edited";
-import { WhenLoaded } from "@/components/shell/AppShell";
+import { WhenLoaded } from "@/components/shell/WhenLoaded";
 import { Deferred } from "@/screens/Deferred";
 
 export default function KeeperEditorRoute() {

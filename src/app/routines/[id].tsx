@@ -1,6 +1,6 @@
 import { useLocalSearchParams } from "expo-router";
 
-import { WhenLoaded } from "@/components/shell/AppShell";
+import { WhenLoaded } from "@/components/shell/WhenLoaded";
 import { RunScreen } from "@/screens/RunScreen";
 
 export default function RunRoute() {

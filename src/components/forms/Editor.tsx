@@ -7,9 +7,10 @@ import type { Result } from "@/lib/store/ledger";
 import { gap } from "@/theme";
 
 import { Button, RoundButton } from "../Button";
-import { BackBar, leaveFor, Page } from "../Page";
+import { Page } from "../Page";
 import { Confirm } from "../Sheet";
 import { useSurfaces } from "../surfaces";
+import { BackBar, leaveFor } from "../titles";
 import { Words } from "../Words";
 
 /** Leaving with unsaved changes asks first, whether by the close button or the system's back. */

@@ -10,8 +10,8 @@ import { gap } from "@/theme";
 import { Button } from "../Button";
 import { Glyph } from "../Glyph";
 import { LinkRow } from "../LinkRow";
-import { SectionTitle } from "../Page";
 import { useSurfaces } from "../surfaces";
+import { SectionTitle } from "../titles";
 import { Words } from "../Words";
 import { useKeeperWords } from "./keeper-words";
 

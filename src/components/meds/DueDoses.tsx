@@ -2,8 +2,8 @@ import { doseKey, dosesDueNow, isSnoozing } from "@/lib/rules/doses";
 import { useMoment, useT, useTables } from "@/lib/store";
 
 import { LinkRow } from "../LinkRow";
-import { SectionTitle } from "../Page";
 import { useSurfaces } from "../surfaces";
+import { SectionTitle } from "../titles";
 import { openDose, useDoseWords } from "./dose-words";
 
 export function DueDoses() {

@@ -1,2 +1,2 @@
-// A browser resizes the page for its keyboard.
+// A browser keeps the focused field above its keyboard by itself.
 export { View as KeyboardFrame } from "react-native";

@@ -1,21 +1,12 @@
-import {
-  DarkTheme,
-  DefaultTheme,
-  router,
-  Stack,
-  ThemeProvider,
-  useSegments,
-  type Href,
-} from "expo-router";
+import { DarkTheme, DefaultTheme, ThemeProvider } from "expo-router";
 import { StatusBar } from "expo-status-bar";
 import { useEffect, type ReactNode } from "react";
 import { AppState, View } from "react-native";
-import { useStore } from "zustand";
 
-import { app, usePhase } from "@/lib/store";
+import { app } from "@/lib/store";
 import { usePalette, useScheme } from "@/theme";
 
-import { useReducedMotion, watchReducedMotion } from "../motion";
+import { watchReducedMotion } from "../motion";
 import { useSurfaces } from "../surfaces";
 import { TapShield } from "../TapShield";
 import { TOUCH_WATCH } from "./touches";
@@ -49,39 +40,3 @@ export function AppShell({ children }: { children: ReactNode }) {
     </ThemeProvider>
   );
 }
-
-/** A stack of screens that draw their own bars. Those named in `modals` cover the whole app. */
-export function PlainStack({ modals = [] }: { modals?: string[] }) {
-  const animation = useReducedMotion() ? "none" : "default";
-  return (
-    <Stack
-      screenOptions={({ route }) => ({
-        headerShown: false,
-        animation,
-        presentation: modals.includes(route.name) ? "fullScreenModal" : "card",
-      })}
-    />
-  );
-}
-
-/** Opens what a tapped notification names, and tells crash reports which screen is showing. */
-export function RouteWatcher() {
-  const link = useStore(app.tappedLink);
-  const isReady = usePhase() === "ready";
-  const screen = useSegments().join("/");
-
-  useEffect(() => app.device.crashes.setScreen(screen), [screen]);
-
-  useEffect(() => {
-    if (!link || !isReady) return;
-    app.tappedLink.setState(null);
-    // The notice that asks to open the app has done its job, and must not close an editor.
-    if (link !== "/") router.navigate(link as Href);
-  }, [link, isReady]);
-
-  return null;
-}
-
-/** Only Home shows before the data has loaded, so that capture never waits. */
-export const WhenLoaded = ({ children }: { children: ReactNode }) =>
-  usePhase() === "ready" ? children : null;

@@ -5,12 +5,12 @@ const PATIENCE_MS = 500;
 /** Holds a Web Lock for the life of the page, so a second tab waits and never overwrites the first. */
 export function becomeSoleWriter(onWaiting: () => void) {
   return new Promise<void>((resolve, reject) => {
-    const timer = setTimeout(onWaiting, PATIENCE_MS);
     const holdForever = () => {
       clearTimeout(timer);
       resolve();
       return new Promise(() => {});
     };
     navigator.locks.request(LOCK, holdForever).catch(reject);
+    const timer = setTimeout(onWaiting, PATIENCE_MS);
   });
 }

@@ -1,6 +1,6 @@
 import { readFileSync } from "node:fs";
 
-import fc from "fast-check";
+import * as fc from "fast-check";
 
 import { backupActions } from "@/lib/store/backup-actions";
 import { madeUpHistory, SIZES } from "@/testing/history";

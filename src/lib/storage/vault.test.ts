@@ -14,10 +14,10 @@ import {
 } from "@/testing/sample";
 import { rowsOf } from "@/testing/world";
 
-import { captureSparks } from "../rules/capture";
 import { DRAFT_KEY, PAGE_PREFIX, ROOT_KEY } from "./disk";
-import storageV1 from "./fixtures/storage-v1.json";
+import { captureSparks } from "../rules/capture";
 import storageV1Records from "./fixtures/storage-v1-records.json";
+import storageV1 from "./fixtures/storage-v1.json";
 
 withFakeClock();
 
@@ -251,6 +251,16 @@ describe("loading", () => {
       expect((await phone.start()).ledger.state.getState().phase).toBe("ready");
     },
   );
+
+  test("keeps drafts again after an import has replaced unreadable data", async () => {
+    const phone = new Phone().holding(SAMPLE);
+    phone.disk.values.set(DRAFT_KEY, "x".repeat(3_000_000));
+    const app = await phone.start();
+    await backupActions(app).importBackup(SAMPLE);
+    app.capture.type("renew libr");
+    await settle();
+    expect((await phone.start()).capture.draft.getState().text).toBe("renew libr");
+  });
 
   test("leaves data from a newer version untouched, and can save it raw", async () => {
     const phone = new Phone().holding(SAMPLE);

@@ -1,7 +1,5 @@
 import { createStore } from "zustand/vanilla";
 
-import { accept } from "../rules/data";
-import { createWriter } from "../storage/disk";
 import { keeperActions, medActions, oneThingActions, routineActions } from "./actions";
 import { createCapture } from "./capture";
 import type { Device } from "./device";
@@ -12,6 +10,8 @@ import { createReminderSync } from "./reminder-sync";
 import { createRewording } from "./rewording";
 import { sparkActions } from "./spark-actions";
 import { createToasts } from "./toasts";
+import { accept } from "../rules/data";
+import { createWriter } from "../storage/disk";
 
 /** The whole app without its screens. Creating it starts loading. */
 export function createApp(device: Device) {

@@ -1,3 +1,5 @@
+import type { App } from "./app";
+import { t } from "./language";
 import { emptyData } from "../rules/data";
 import { LIMITS } from "../rules/limits";
 import {
@@ -9,8 +11,6 @@ import {
   type Backup,
 } from "../storage/backup";
 import { rawContents } from "../storage/disk";
-import type { App } from "./app";
-import { t } from "./language";
 
 export type { Backup };
 
@@ -54,6 +54,8 @@ export function backupActions({ device, ledger, toasts, capture, reminders }: Ap
     async importBackup(backup: Backup) {
       if (!(await ledger.replace((current, context) => dataFromBackup(backup, current, context))))
         return;
+      // From the recovery screen, the draft may not have been read yet.
+      await capture.load().then(capture.resume, capture.clear);
       toasts.show({ title: t("backup.imported") });
       const reminds =
         backup.meds.some((med) => med.active) || backup.keepers.some((one) => one.reminderTime);

@@ -1,5 +1,8 @@
 import { createStore } from "zustand/vanilla";
 
+import type { Device } from "./device";
+import { t } from "./language";
+import type { Toast, Toasts } from "./toasts";
 import {
   applyChange,
   combine,
@@ -15,9 +18,6 @@ import {
 import { createLane, type Writer } from "../storage/disk";
 import { NewerDataError } from "../storage/layout";
 import { createVault } from "../storage/vault";
-import type { Device } from "./device";
-import { t } from "./language";
-import type { Toast, Toasts } from "./toasts";
 
 export type Phase = "loading" | "ready" | "inAnotherTab" | "unreadable" | "newer";
 export type Result<T = unknown> =

@@ -1,4 +1,4 @@
-import fc from "fast-check";
+import * as fc from "fast-check";
 
 import { HOUR } from "@/lib/rules/calendar";
 import { pickOn } from "@/lib/rules/one-thing";

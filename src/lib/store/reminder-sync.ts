@@ -1,15 +1,15 @@
 import { createStore } from "zustand/vanilla";
 
-import type { Access, NoticeOptions } from "../device/reminders";
-import { HOUR } from "../rules/calendar";
-import { accept, refuse } from "../rules/data";
-import { catchUpDoses } from "../rules/dose-marks";
-import { planReminders, type Alert } from "../rules/reminder-plan";
 import type { Device } from "./device";
 import { t } from "./language";
 import type { Ledger } from "./ledger";
 import type { Presence } from "./presence";
 import { reminderWords } from "./reminder-words";
+import type { Access, NoticeOptions } from "../device/reminders";
+import { HOUR } from "../rules/calendar";
+import { accept, refuse } from "../rules/data";
+import { catchUpDoses } from "../rules/dose-marks";
+import { planReminders, type Alert } from "../rules/reminder-plan";
 
 export type ReminderStatus = { access: Access | null; shortOfAWeek: boolean; failed: boolean };
 

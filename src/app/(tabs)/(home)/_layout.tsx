@@ -1,4 +1,4 @@
-import { PlainStack } from "@/components/shell/AppShell";
+import { PlainStack } from "@/components/shell/PlainStack";
 
 export const unstable_settings = { anchor: "index" };
 

@@ -1,4 +1,4 @@
-import { WhenLoaded } from "@/components/shell/AppShell";
+import { WhenLoaded } from "@/components/shell/WhenLoaded";
 import { InboxScreen } from "@/screens/InboxScreen";
 
 export default function InboxRoute() {

@@ -1,4 +1,4 @@
-import { WhenLoaded } from "@/components/shell/AppShell";
+import { WhenLoaded } from "@/components/shell/WhenLoaded";
 import { SortedScreen } from "@/screens/SortedScreen";
 
 export default function SortedRoute() {

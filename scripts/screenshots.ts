@@ -1,0 +1,42 @@
+import { chromium } from "@playwright/test";
+
+import { SAMPLE, SAMPLE_NOW } from "@/testing/sample";
+
+import { launchOptions } from "./chromium";
+import { serve } from "./serve";
+import { button, field, PHONE, store } from "../e2e/drive";
+
+/** Draws the README's pictures of the Sparks flow from the web build. */
+async function takeScreenshots() {
+  const [server, browser] = await Promise.all([serve(), chromium.launch(launchOptions())]);
+  const page = await browser.newPage({
+    ...PHONE,
+    baseURL: server.url,
+    deviceScaleFactor: 2,
+    reducedMotion: "reduce",
+  });
+  async function shoot(name: string) {
+    await page.waitForTimeout(500);
+    await page.screenshot({ path: `docs/images/${name}.png` });
+  }
+
+  await page.clock.install({ time: SAMPLE_NOW });
+  await store(page, SAMPLE);
+  await page.goto("/");
+  await field(page).fill("Put the keys by the door");
+  await shoot("capture");
+  await field(page).press("Enter");
+  await page.getByTestId("spark-count").click();
+  await shoot("inbox");
+  await button(page, "Add to routine").first().click();
+  await shoot("chooser");
+  await button(page, "Morning").click();
+  await page.emulateMedia({ colorScheme: "dark" });
+  await button(page, "Let go").first().click();
+  await shoot("let-go");
+
+  await browser.close();
+  server.close();
+}
+
+void takeScreenshots();

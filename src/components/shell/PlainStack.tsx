@@ -1,0 +1,17 @@
+import { Stack } from "expo-router";
+
+import { useReducedMotion } from "../motion";
+
+/** A stack of screens that draw their own bars. Those named in `modals` cover the whole app. */
+export function PlainStack({ modals = [] }: { modals?: string[] }) {
+  const animation = useReducedMotion() ? "none" : "default";
+  return (
+    <Stack
+      screenOptions={({ route }) => ({
+        headerShown: false,
+        animation,
+        presentation: modals.includes(route.name) ? "fullScreenModal" : "card",
+      })}
+    />
+  );
+}

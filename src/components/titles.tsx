@@ -1,0 +1,83 @@
+import { router, type Href } from "expo-router";
+import type { ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+
+import { useT } from "@/lib/store";
+import { gap } from "@/theme";
+
+import { RoundButton } from "./Button";
+import { Words } from "./Words";
+
+/** A link may have opened this screen with nothing behind it. */
+export const leaveFor = (fallback: Href) =>
+  router.canGoBack() ? router.back() : router.replace(fallback);
+
+/** The large title of a tab. */
+export function TabTitle({
+  title,
+  under,
+  action,
+}: {
+  title: string;
+  under?: string;
+  action?: ReactNode;
+}) {
+  return (
+    <View style={styles.tabTitle}>
+      <View style={styles.shrinks}>
+        <Words kind="title" level={1}>
+          {title}
+        </Words>
+        {under && <Words ink="quiet">{under}</Words>}
+      </View>
+      {action}
+    </View>
+  );
+}
+
+type BarProps = { title: string; backTo: Href; closes?: boolean; action?: ReactNode };
+
+/** The bar of a screen that was opened from another. */
+export function BackBar({ title, backTo, closes, action }: BarProps) {
+  const t = useT();
+  return (
+    <View style={styles.bar}>
+      <RoundButton
+        label={t(closes ? "common.close" : "common.back")}
+        glyph={closes ? "close" : "chevron-back"}
+        onPress={() => leaveFor(backTo)}
+      />
+      <View style={styles.barWords}>
+        <Words kind="lead" level={1}>
+          {title}
+        </Words>
+        {!closes && action}
+      </View>
+      {closes && action}
+    </View>
+  );
+}
+
+export function SectionTitle({ children }: { children: string }) {
+  return (
+    <Words kind="section" level={2} style={styles.section}>
+      {children}
+    </Words>
+  );
+}
+
+const spread = {
+  flexDirection: "row",
+  flexWrap: "wrap",
+  alignItems: "center",
+  justifyContent: "space-between",
+  columnGap: gap.s,
+} as const;
+
+const styles = StyleSheet.create({
+  shrinks: { flexShrink: 1 },
+  tabTitle: { ...spread, rowGap: gap.s, minHeight: 76, paddingTop: gap.l, paddingBottom: gap.s },
+  bar: { flexDirection: "row", alignItems: "center", padding: gap.s, paddingLeft: gap.xs },
+  barWords: { ...spread, flex: 1 },
+  section: { marginTop: gap.l },
+});
