@@ -35,7 +35,7 @@
         overflow: hidden;
         background: light-dark(#e9ece7, #101512);
       }
-      :focus-visible {
+      :where(:focus-visible) {
         outline: 2px solid light-dark(#2c5745, #93c9ac);
         outline-offset: -2px;
       }

@@ -23,7 +23,7 @@ const light = {
   toastAction: "#A9DCC0",
   scrim: "rgba(14, 18, 15, 0.45)",
   cardShadow: "0 3px 10px rgba(22, 27, 24, 0.05)",
-  floatShadow: "0 8px 24px rgba(22, 27, 24, 0.2)",
+  floatShadow: "0 2px 6px rgba(22, 27, 24, 0.25)",
 };
 
 export type Palette = typeof light;
@@ -50,7 +50,7 @@ const dark: Palette = {
   toastAction: "#214635",
   scrim: "rgba(0, 0, 0, 0.6)",
   cardShadow: "0 3px 10px rgba(0, 0, 0, 0.18)",
-  floatShadow: "0 8px 24px rgba(0, 0, 0, 0.5)",
+  floatShadow: "0 2px 6px rgba(0, 0, 0, 0.5)",
 };
 
 export const PALETTES = { light, dark };

@@ -48,7 +48,7 @@ export function BackBar({ title, backTo, closes, action }: BarProps) {
         onPress={() => leaveFor(backTo)}
       />
       <View style={styles.barWords}>
-        <Words kind="lead" level={1}>
+        <Words kind="lead" level={1} style={styles.barTitle}>
           {title}
         </Words>
         {!closes && action}
@@ -79,5 +79,6 @@ const styles = StyleSheet.create({
   tabTitle: { ...spread, rowGap: gap.s, minHeight: 76, paddingTop: gap.l, paddingBottom: gap.s },
   bar: { flexDirection: "row", alignItems: "center", padding: gap.s, paddingLeft: gap.xs },
   barWords: { ...spread, flex: 1 },
+  barTitle: { flexGrow: 1, flexBasis: 150 },
   section: { marginTop: gap.l },
 });

@@ -2,7 +2,7 @@ import { DAY, HOUR, isoOf, shiftDay } from "@/lib/rules/calendar";
 import { dayAt, instantOf } from "@/lib/rules/zone";
 import type { Backup } from "@/lib/storage/backup";
 
-export type Size = {
+type Size = {
   sparks: number;
   routines: number;
   meds: number;

@@ -27,6 +27,9 @@ export function MedCard({ med }: { med: Med }) {
   const moment = useMoment();
   const logs = useData((data) => data.doseLogs);
   const next = nextDose(logs, med, moment);
+  const doses = dosesOn(logs, med, [moment.today], moment);
+  // As on Home, a dose that a later one has followed no longer calls for attention.
+  const latest = doses.findLast((dose) => dose.at <= moment.now);
   return (
     <View testID="med-card" style={[surfaces.card, styles.card]}>
       <LinkRow
@@ -42,8 +45,8 @@ export function MedCard({ med }: { med: Med }) {
           </Words>
         )}
       </LinkRow>
-      {dosesOn(logs, med, [moment.today], moment).map((dose) => {
-        const isDue = dose.at <= moment.now && !isMarked(dose.log);
+      {doses.map((dose) => {
+        const isDue = dose === latest && !isMarked(dose.log);
         return (
           <Tap
             key={dose.time}

@@ -9,7 +9,7 @@ export const MINUTE = 60_000;
 export const HOUR = 60 * MINUTE;
 export const DAY = 24 * HOUR;
 
-export type Unit = "day" | "week" | "month" | "year";
+type Unit = "day" | "week" | "month" | "year";
 
 export const isoOf = (instant: number) => new Date(instant).toISOString();
 

@@ -7,7 +7,7 @@ import { lengthOf, linesOf, splitToFit } from "./text";
 export type CapturedSpark = { id: string; text: string };
 
 /** What the words in the capture field would become. */
-export type Reading =
+type Reading =
   | { kind: "blank" }
   | { kind: "overLimit"; limit: "captureLines" | "captureLength" }
   /** With `tooLong`, `sparks` is the split that the user may accept. */

@@ -9,7 +9,7 @@ export type DoseName = { medId: string; date: string; time: string };
 export type Dose = DoseName & { med: Med; at: number; log: DoseLog | undefined };
 export type MedData = Pick<Data, "meds" | "doseLogs">;
 
-export const SNOOZE_MS = 10 * MINUTE;
+const SNOOZE_MS = 10 * MINUTE;
 export const LOOKBACK_DAYS = 7;
 const STAYS_ON_HOME_MS = 12 * HOUR;
 

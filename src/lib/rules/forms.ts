@@ -12,7 +12,7 @@ import {
 } from "./records";
 
 const stepRow = v.object({ id: v.string(), text: v.string(), isNew: v.boolean() });
-export type StepRowValue = v.InferOutput<typeof stepRow>;
+type StepRowValue = v.InferOutput<typeof stepRow>;
 
 /** Enter on the last step opens another row, so an unused one at the end is no mistake. */
 function withoutUnusedRow(rows: StepRowValue[]) {

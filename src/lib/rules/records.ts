@@ -24,7 +24,7 @@ const upTo = (limit: number) =>
     v.check((text) => lengthOf(text.trim()) <= limit && text.length <= 4 * limit, flaw("tooLong")),
   );
 
-export const filledText = (limit: number) =>
+const filledText = (limit: number) =>
   v.pipe(
     upTo(limit),
     v.check((text) => text.trim() !== "", flaw("blank")),
@@ -33,7 +33,7 @@ export const filledText = (limit: number) =>
 const id = v.pipe(v.string(), v.minLength(1), v.maxLength(200));
 const instant = v.pipe(v.string(), v.check(isInstant, flaw("notADate")));
 export const day = v.pipe(v.string(), v.check(isDay, flaw("notADate")));
-export const clockTime = v.pipe(v.string(), v.check(isTime, flaw("notATime")));
+const clockTime = v.pipe(v.string(), v.check(isTime, flaw("notATime")));
 
 const wholeNumber = (min: number, max: number, message?: string) =>
   v.pipe(v.number(message), v.integer(message), v.minValue(min, message), v.maxValue(max, message));

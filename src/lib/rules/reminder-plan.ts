@@ -31,7 +31,7 @@ export type Alert = { id: string; at: number } & (
   | { kind: "openApp" }
 );
 
-export type Plan = {
+type Plan = {
   schedule: Alert[];
   /** To be posted now unless they are showing. */
   show: Alert[];

@@ -50,7 +50,7 @@ export function rewordSpark(data: Data, id: string, text: string): Outcome {
   return accept({ put: { sparks: [{ ...spark, text: oneLine(text) }] } });
 }
 
-export type Whereabouts =
+type Whereabouts =
   | { kind: "released" | "unfinishedPick" | "oneThing" | "gone" }
   | { kind: "routine" | "deletedRoutine"; name: string };
 

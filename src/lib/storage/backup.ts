@@ -31,7 +31,7 @@ const backupSchema = v.object({
 
 export type Backup = v.InferOutput<typeof backupSchema>;
 
-export type BackupFault =
+type BackupFault =
   | "tooBig"
   | "empty"
   | "notUtf8"

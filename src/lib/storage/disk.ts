@@ -8,7 +8,7 @@ export type Disk = {
   multiRemove(keys: readonly string[]): Promise<void>;
 };
 
-export const KEY_PREFIX = "daily-do:";
+const KEY_PREFIX = "daily-do:";
 export const ROOT_KEY = `${KEY_PREFIX}root`;
 export const DRAFT_KEY = `${KEY_PREFIX}draft`;
 export const PAGE_PREFIX = `${KEY_PREFIX}page:`;

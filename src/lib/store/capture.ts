@@ -134,5 +134,3 @@ export function createCapture(device: Device, writer: Writer, ledger: Ledger) {
     },
   };
 }
-
-export type Capture = ReturnType<typeof createCapture>;

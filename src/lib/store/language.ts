@@ -16,7 +16,7 @@ declare module "i18next" {
 }
 
 export const LANGUAGES = { en: "English", es: "Español", zh: "简体中文" } as const;
-export type Language = keyof typeof LANGUAGES;
+type Language = keyof typeof LANGUAGES;
 
 /**
  * Fills `{name}` in one pass. i18next's own interpolation goes over the result again, and would
@@ -44,7 +44,7 @@ export const t = i18n.t;
 export const languageOf = (tag: string) =>
   (Object.keys(LANGUAGES) as Language[]).find((one) => tag.toLowerCase().split(/[-_]/)[0] === one);
 
-export type Locale = { language: Language; tag: string; uses24Hours: boolean | null };
+type Locale = { language: Language; tag: string; uses24Hours: boolean | null };
 
 /** The chosen language or else the device's, with the device's way of writing dates in it. */
 export function localeFor(chosen: string, { languageTags, uses24Hours }: Region): Locale {

@@ -19,13 +19,13 @@ import { createLane, type Writer } from "../storage/disk";
 import { NewerDataError } from "../storage/layout";
 import { createVault } from "../storage/vault";
 
-export type Phase = "loading" | "ready" | "inAnotherTab" | "unreadable" | "newer";
+type Phase = "loading" | "ready" | "inAnotherTab" | "unreadable" | "newer";
 export type Result<T = unknown> =
   { saved: true; told: T } | { saved: false; why: Refusal | "saveFailed" };
 
 type UndoHooks = { before(): Promise<void>; after(undone: boolean): void };
 
-export type Telling<T> = {
+type Telling<T> = {
   /** Shown with Undo. `total` is the tally of the changes gathered so far. */
   undoable?: (told: T, total: number) => Toast;
   /** Changes with a tally gather under one toast and one Undo. */
