@@ -7,4 +7,13 @@ config.transformer.getTransformOptions = async () => ({
   transform: { experimentalImportSupport: true, inlineRequires: true },
 });
 
+// On phones the form resolver would `require` a second, CommonJS copy of each of these.
+const ONE_COPY = ["valibot", "react-hook-form"];
+config.resolver.resolveRequest = (context, name, platform) =>
+  context.resolveRequest(
+    ONE_COPY.includes(name) ? { ...context, isESMImport: true } : context,
+    name,
+    platform,
+  );
+
 module.exports = config;
