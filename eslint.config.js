@@ -29,8 +29,8 @@ module.exports = defineConfig([
       "import/order": [
         "error",
         {
-          "newlines-between": "always",
-          groups: ["builtin", "external", "internal", ["parent", "sibling", "index"]],
+          "newlines-between": "ignore",
+          groups: ["builtin", "external", "internal", "parent", "sibling"],
           pathGroups: [{ pattern: "@/**", group: "internal" }],
           alphabetize: { order: "asc", caseInsensitive: true },
         },

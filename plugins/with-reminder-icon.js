@@ -1,5 +1,5 @@
-const { withAndroidResources } = require("./android-resources");
 const { path } = require("../assets/spark.json");
+const { withAndroidResources } = require("./android-resources");
 
 /** The status-bar icon. Only JavaScript names it, so resource shrinking is told to keep it. */
 module.exports = (config) =>

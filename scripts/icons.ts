@@ -1,7 +1,7 @@
 import { chromium } from "@playwright/test";
 
-import { launchOptions } from "./chromium";
 import { path } from "../assets/spark.json";
+import { launchOptions } from "./chromium";
 
 const GREEN = "#2C5745";
 const CREAM = "#FFF9EC";

@@ -2,9 +2,9 @@ import { chromium } from "@playwright/test";
 
 import { SAMPLE, SAMPLE_NOW } from "@/testing/sample";
 
+import { button, field, PHONE, store } from "../e2e/drive";
 import { launchOptions } from "./chromium";
 import { serve } from "./serve";
-import { button, field, PHONE, store } from "../e2e/drive";
 
 /** Draws the README's pictures of the Sparks flow from the web build. */
 async function takeScreenshots() {

@@ -8,9 +8,9 @@ import { app, useT } from "@/lib/store";
 import { gap, lettering, themed } from "@/theme";
 
 import { RoundButton } from "../Button";
-import { CaptureHint } from "./CaptureHint";
 import { Input } from "../forms/Input";
 import { CLEARS_LATE } from "../platform/keys";
+import { CaptureHint } from "./CaptureHint";
 
 const MOST_LINES = 4;
 

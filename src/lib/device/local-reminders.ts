@@ -1,5 +1,5 @@
-import type { Access, NoticeOptions, ReminderListener, Reminders } from "./reminders";
 import { REACH, type Reach } from "../rules/reminder-plan";
+import type { Access, NoticeOptions, ReminderListener, Reminders } from "./reminders";
 
 type Item = NoticeOptions & { id: string; fireAt: number };
 

@@ -15,8 +15,8 @@ import { Platform } from "react-native";
 
 import { PALETTES } from "@/theme";
 
-import type { Channel, NoticeOptions, Reminders } from "./reminders";
 import { REACH } from "../rules/reminder-plan";
+import type { Channel, NoticeOptions, Reminders } from "./reminders";
 
 const CHANNELS: Channel[] = ["meds", "keepers"];
 const FREQUENCY = { daily: RepeatFrequency.DAILY, weekly: RepeatFrequency.WEEKLY };

@@ -21,7 +21,7 @@ export const shiftDay = (day: string, days: number) =>
 
 /** Months and years clamp to the last day of a shorter month. */
 export const afterInterval = (day: string, count: number, unit: Unit) =>
-  dayjs.utc(day).add(count, unit).format("YYYY-MM-DD");
+  dayjs.utc(wallClock(day)).add(count, unit).toISOString().slice(0, 10);
 
 export const daysBetween = (from: string, to: string) => (wallClock(to) - wallClock(from)) / DAY;
 

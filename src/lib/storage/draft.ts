@@ -1,5 +1,5 @@
-import { DRAFT_KEY, type Disk, type Writer } from "./disk";
 import type { CapturedSpark } from "../rules/capture";
+import { DRAFT_KEY, type Disk, type Writer } from "./disk";
 
 /** Words between the field and the inbox: on their way in, or with `undoing` on their way back. */
 export type Submission = { text: string; sparks: CapturedSpark[]; undoing?: boolean };

@@ -1,8 +1,8 @@
-import { PAGE_PREFIX, type Disk } from "./disk";
 import { dataOf, forEachTable, TABLE_NAMES, type Data, type TableName } from "../rules/data";
 import { SCHEMA_VERSION } from "../rules/limits";
 import type { Settings } from "../rules/records";
 import { inGroupsOf, tableOfPages, type Page } from "../rules/table";
+import { PAGE_PREFIX, type Disk } from "./disk";
 
 // The root lists each table's shelves, a shelf lists up to 64 pages, and a page holds up to 64
 // records. Shelves and pages are never overwritten, so one write of the root commits a change,

@@ -14,8 +14,8 @@ import {
 } from "@/testing/sample";
 import { rowsOf } from "@/testing/world";
 
-import { DRAFT_KEY, PAGE_PREFIX, ROOT_KEY } from "./disk";
 import { captureSparks } from "../rules/capture";
+import { DRAFT_KEY, PAGE_PREFIX, ROOT_KEY } from "./disk";
 import storageV1Records from "./fixtures/storage-v1-records.json";
 import storageV1 from "./fixtures/storage-v1.json";
 

@@ -1,6 +1,6 @@
+import type { Data } from "../rules/data";
 import { PAGE_PREFIX, ROOT_KEY, type Disk, type Writer } from "./disk";
 import { DamagedDataError, layOut, liveKeys, readStored, type Stored } from "./layout";
-import type { Data } from "../rules/data";
 
 /** Loads and saves all records. A save is all or nothing; callers make one at a time. */
 export function createVault(disk: Disk, { write, swapRoot }: Writer) {

@@ -1,6 +1,3 @@
-import { t } from "./language";
-import type { Ledger, Result } from "./ledger";
-import type { ReminderSync } from "./reminder-sync";
 import type { Rule } from "../rules/data";
 import { correctDose, markDose, snoozeDose, type Mark } from "../rules/dose-marks";
 import type { DoseName } from "../rules/doses";
@@ -9,6 +6,9 @@ import { deleteKeeper, markKeeperDone, saveKeeper } from "../rules/keepers";
 import { deleteMed, saveMed } from "../rules/meds";
 import * as picks from "../rules/one-thing";
 import { deleteRoutine, finishRun, saveRoutine, startFresh, tickStep } from "../rules/routines";
+import { t } from "./language";
+import type { Ledger, Result } from "./ledger";
+import type { ReminderSync } from "./reminder-sync";
 
 const KEEPER_UNDO_MS = 5000;
 

@@ -1,5 +1,7 @@
 import { createStore } from "zustand/vanilla";
 
+import { accept } from "../rules/data";
+import { createWriter } from "../storage/disk";
 import { keeperActions, medActions, oneThingActions, routineActions } from "./actions";
 import { createCapture } from "./capture";
 import type { Device } from "./device";
@@ -10,14 +12,18 @@ import { createReminderSync } from "./reminder-sync";
 import { createRewording } from "./rewording";
 import { sparkActions } from "./spark-actions";
 import { createToasts } from "./toasts";
-import { accept } from "../rules/data";
-import { createWriter } from "../storage/disk";
 
 /** The whole app without its screens. Creating it starts loading. */
 export function createApp(device: Device) {
   const writer = createWriter(device.disk);
   const toasts = createToasts(device.feedback);
-  const ledger = createLedger(device, writer, toasts);
+  // Asking the system for the zone is slow, so actions use the one that the screens have.
+  const ledger = createLedger(
+    device,
+    writer,
+    toasts,
+    (): string => presence.moment.getState().zone,
+  );
   const capture = createCapture(device, writer, ledger);
   const rewording = createRewording(ledger, toasts);
   const presence = createPresence(device, ledger);

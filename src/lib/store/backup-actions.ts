@@ -1,5 +1,3 @@
-import type { App } from "./app";
-import { t } from "./language";
 import { emptyData } from "../rules/data";
 import { LIMITS } from "../rules/limits";
 import {
@@ -11,6 +9,8 @@ import {
   type Backup,
 } from "../storage/backup";
 import { rawContents } from "../storage/disk";
+import type { App } from "./app";
+import { t } from "./language";
 
 export type { Backup };
 

@@ -1,14 +1,14 @@
 import { createStore } from "zustand/vanilla";
 
-import type { Device } from "./device";
-import { t } from "./language";
-import type { Ledger } from "./ledger";
 import { captureSparks, readCapture } from "../rules/capture";
 import { sparkLists } from "../rules/sparks";
 import { rowById } from "../rules/table";
 import { stacked } from "../rules/text";
 import type { Writer } from "../storage/disk";
 import { draftKeeper, readDraft, type Draft, type Submission } from "../storage/draft";
+import type { Device } from "./device";
+import { t } from "./language";
+import type { Ledger } from "./ledger";
 
 /** The capture field. Its words are always in the draft, in a spark, or on record between the two. */
 export function createCapture(device: Device, writer: Writer, ledger: Ledger) {

@@ -2,10 +2,10 @@ import { createContext, useContext } from "react";
 import { useStore } from "zustand";
 import { useShallow } from "zustand/react/shallow";
 
+import type { Data } from "../rules/data";
 import { createApp, type App } from "./app";
 import type { Device } from "./device";
 import { t } from "./language";
-import type { Data } from "../rules/data";
 
 /** The running app, shared by the screens and by notification events. */
 export let app: App;

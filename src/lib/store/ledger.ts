@@ -1,8 +1,5 @@
 import { createStore } from "zustand/vanilla";
 
-import type { Device } from "./device";
-import { t } from "./language";
-import type { Toast, Toasts } from "./toasts";
 import {
   applyChange,
   combine,
@@ -18,6 +15,9 @@ import {
 import { createLane, type Writer } from "../storage/disk";
 import { NewerDataError } from "../storage/layout";
 import { createVault } from "../storage/vault";
+import type { Device } from "./device";
+import { t } from "./language";
+import type { Toast, Toasts } from "./toasts";
 
 type Phase = "loading" | "ready" | "inAnotherTab" | "unreadable" | "newer";
 export type Result<T = unknown> =
@@ -39,7 +39,7 @@ type Telling<T> = {
 type UndoSlot = { inverse: Change; total: number; undo: () => Promise<unknown> };
 
 /** The one path for every write: run a rule on the latest data, save its change, then publish it. */
-export function createLedger(device: Device, writer: Writer, toasts: Toasts) {
+export function createLedger(device: Device, writer: Writer, toasts: Toasts, zone: () => string) {
   const vault = createVault(device.disk, writer);
   const queue = createLane();
   const state = createStore(() => ({ phase: "loading" as Phase, data: emptyData(device.now()) }));
@@ -50,7 +50,7 @@ export function createLedger(device: Device, writer: Writer, toasts: Toasts) {
 
   const data = () => state.getState().data;
   const context = (): Context => ({
-    ...momentAt(device.now(), device.region().zone),
+    ...momentAt(device.now(), zone()),
     newId: device.newId,
   });
 

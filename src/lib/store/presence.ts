@@ -1,13 +1,13 @@
 import { createStore } from "zustand/vanilla";
 import { shallow } from "zustand/vanilla/shallow";
 
-import type { Device } from "./device";
-import { formatsFor, i18n, localeFor } from "./language";
-import type { Ledger } from "./ledger";
 import { MINUTE } from "../rules/calendar";
 import { momentAt } from "../rules/data";
 import { noteInFront } from "../rules/days-away";
 import { catchUpDoses } from "../rules/dose-marks";
+import type { Device } from "./device";
+import { formatsFor, i18n, localeFor } from "./language";
+import type { Ledger } from "./ledger";
 
 /** The one source of "now" and of the locale for screens, kept fresh while the app is in front. */
 export function createPresence(device: Device, ledger: Ledger) {

@@ -1,15 +1,15 @@
 import { createStore } from "zustand/vanilla";
 
-import type { Device } from "./device";
-import { t } from "./language";
-import type { Ledger } from "./ledger";
-import type { Presence } from "./presence";
-import { reminderWords } from "./reminder-words";
 import type { Access, NoticeOptions } from "../device/reminders";
 import { HOUR } from "../rules/calendar";
 import { accept, refuse } from "../rules/data";
 import { catchUpDoses } from "../rules/dose-marks";
 import { planReminders, type Alert } from "../rules/reminder-plan";
+import type { Device } from "./device";
+import { t } from "./language";
+import type { Ledger } from "./ledger";
+import type { Presence } from "./presence";
+import { reminderWords } from "./reminder-words";
 
 export type ReminderStatus = { access: Access | null; shortOfAWeek: boolean; failed: boolean };
 
@@ -30,6 +30,8 @@ export function createReminderSync(
   let running: Promise<void> | null = null;
   let isStale = false;
   let mustRearm = false;
+  /** A run plans after it has caught up, so changes until then need no run of their own. */
+  let isCatchingUp = false;
 
   /** One reminder that fails must not stop the others. */
   async function applyPlan(access: Access, failures: unknown[]) {
@@ -88,11 +90,11 @@ export function createReminderSync(
   async function runOnce() {
     const failures: unknown[] = [];
     try {
-      presence.refresh();
-      await ledger.note(catchUpDoses);
-      isStale = false;
       const access = await reminders.permissionStatus();
       status.setState({ access });
+      presence.refresh();
+      isCatchingUp = true;
+      await ledger.note(catchUpDoses).finally(() => (isCatchingUp = false));
       await applyPlan(access, failures);
       const notificationsGranted = access.permission === "granted";
       await ledger.note(({ settings }) =>
@@ -124,6 +126,7 @@ export function createReminderSync(
   }
 
   ledger.state.subscribe(({ data }, { data: before }) => {
+    if (isCatchingUp) return;
     const { meds, doseLogs, keepers } = before;
     if (data.meds !== meds || data.doseLogs !== doseLogs || data.keepers !== keepers) void sync();
   });

@@ -1,8 +1,8 @@
-import { t, type Formats } from "./language";
 import type { NoticeOptions } from "../device/reminders";
 import type { Med } from "../rules/records";
 import type { Alert } from "../rules/reminder-plan";
 import { remembered } from "../rules/table";
+import { t, type Formats } from "./language";
 
 type Words = Omit<NoticeOptions, "exact" | "stamp">;
 

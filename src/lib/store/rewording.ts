@@ -1,10 +1,10 @@
 import { createStore } from "zustand/vanilla";
 
+import type { Spark } from "../rules/records";
+import { rewordSpark } from "../rules/sparks";
 import { t } from "./language";
 import type { Ledger } from "./ledger";
 import type { Toasts } from "./toasts";
-import type { Spark } from "../rules/records";
-import { rewordSpark } from "../rules/sparks";
 
 type Edit = { id: string; original: string; text: string };
 

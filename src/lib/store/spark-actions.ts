@@ -1,9 +1,9 @@
-import { t } from "./language";
-import type { Ledger } from "./ledger";
-import type { Toasts } from "./toasts";
 import { LIMITS } from "../rules/limits";
 import { routeSparks, type Routed, type Routing } from "../rules/routing";
 import { bringBack, deleteSpark, releaseSparks } from "../rules/sparks";
+import { t } from "./language";
+import type { Ledger } from "./ledger";
+import type { Toasts } from "./toasts";
 
 const whyTheyStayed = ({ noRoom = 0, tooLong = 0 }) =>
   [

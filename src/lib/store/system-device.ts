@@ -1,7 +1,6 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import { randomUUID } from "expo-crypto";
 
-import type { Device } from "./device";
 import { placeholderAds } from "../device/ads";
 import { watchConnection } from "../device/connection";
 import { systemFeedback } from "../device/feedback";
@@ -10,6 +9,7 @@ import { becomeSoleWriter } from "../device/sole-writer";
 import { createSystemCrashReports } from "../device/system-crash-reports";
 import { systemFiles } from "../device/system-files";
 import { createSystemReminders } from "../device/system-reminders";
+import type { Device } from "./device";
 
 export const systemDevice = (): Device => ({
   crashes: createSystemCrashReports(),

@@ -1,7 +1,7 @@
 import { createStore } from "zustand/vanilla";
 
-import { t } from "./language";
 import type { Feedback } from "../device/feedback";
+import { t } from "./language";
 
 export type Toast = {
   title: string;
