@@ -2,8 +2,8 @@ import { useEffect } from "react";
 
 import { AppShell } from "@/components/shell/AppShell";
 import { PlainStack } from "@/components/shell/PlainStack";
+import { Providers } from "@/components/shell/Providers";
 import { RouteWatcher } from "@/components/shell/RouteWatcher";
-import { Surroundings } from "@/components/shell/Surroundings";
 import { usePhase } from "@/lib/store";
 import { Deferred, preloadFormScreens } from "@/screens/Deferred";
 
@@ -15,7 +15,7 @@ export default function RootLayout() {
   const phase = usePhase();
   useEffect(() => preloadFormScreens(), []);
   return (
-    <Surroundings>
+    <Providers>
       <AppShell>
         {phase === "loading" || phase === "ready" ? (
           <>
@@ -26,6 +26,6 @@ export default function RootLayout() {
           <Deferred>{({ RecoveryScreen }) => <RecoveryScreen cause={phase} />}</Deferred>
         )}
       </AppShell>
-    </Surroundings>
+    </Providers>
   );
 }

@@ -7,7 +7,7 @@ import type { ReminderStatus } from "@/lib/store/reminder-sync";
 
 import { Button } from "./Button";
 import { useSurfaces } from "./surfaces";
-import { Words } from "./Words";
+import { Text } from "./Text";
 
 type Hindrance = "denied" | "undetermined" | "blocked" | "failed" | "inexact" | "shortOfAWeek";
 
@@ -52,7 +52,7 @@ export function AccessBanner({
   if (!hindrance || (!hasReminders && hindrance !== "denied")) return null;
   return (
     <View testID="access-banner" style={[surfaces.card, surfaces.warm, surfaces.padded]}>
-      <Words ink="warmInk">{t(`access.${hindrance}`)}</Words>
+      <Text ink="warmInk">{t(`access.${hindrance}`)}</Text>
       {hindrance !== "shortOfAWeek" && (
         <View style={surfaces.buttons}>
           <RemedyButton hindrance={hindrance} />

@@ -2,9 +2,9 @@ import { View } from "react-native";
 
 import { corner, gap, TARGET, themed, type Palette } from "@/theme";
 
-import { Glyph, type GlyphName } from "./Glyph";
+import { Icon, type IconName } from "./Icon";
 import { Tap, type TapProps } from "./Tap";
-import { Words } from "./Words";
+import { Text } from "./Text";
 
 const INKS = {
   solid: "onAccent",
@@ -19,14 +19,14 @@ type Props = TapProps & {
   label: string;
   /** What it acts on, for screen readers where many buttons share a label. */
   about?: string;
-  glyph?: GlyphName;
+  icon?: IconName;
   look?: keyof typeof INKS;
   small?: boolean;
 };
 
 const nameOf = (label: string, about?: string) => (about ? `${label}: ${about}` : label);
 
-export function Button({ label, about, glyph, look = "plain", small, style, ...rest }: Props) {
+export function Button({ label, about, icon, look = "plain", small, style, ...rest }: Props) {
   const styles = useStyles();
   return (
     <Tap
@@ -35,26 +35,26 @@ export function Button({ label, about, glyph, look = "plain", small, style, ...r
       style={[styles.button, styles[look], small && styles.small, style]}
       heldStyle={look === "solid" ? styles.solidHeld : undefined}
     >
-      {glyph && <Glyph name={glyph} size={small ? 16 : 20} ink={INKS[look]} />}
-      <Words kind={small ? "label" : "strong"} ink={INKS[look]} style={styles.label}>
+      {icon && <Icon name={icon} size={small ? 16 : 20} ink={INKS[look]} />}
+      <Text kind={small ? "label" : "strong"} ink={INKS[look]} style={styles.label}>
         {label}
-      </Words>
+      </Text>
     </Tap>
   );
 }
 
 type RoundProps = Omit<Props, "look" | "small"> & {
-  glyph: GlyphName;
+  icon: IconName;
   look?: "solid" | "quiet" | "ink";
 };
 
-export function RoundButton({ label, about, glyph, look = "ink", style, ...rest }: RoundProps) {
+export function RoundButton({ label, about, icon, look = "ink", style, ...rest }: RoundProps) {
   const styles = useStyles();
   return (
     <Tap {...rest} aria-label={nameOf(label, about)} style={[styles.round, style]}>
       <View style={[styles.disc, look === "solid" && styles.solidDisc]}>
-        <Glyph
-          name={glyph}
+        <Icon
+          name={icon}
           size={look === "quiet" ? 20 : 24}
           ink={look === "solid" ? "onAccent" : look}
         />

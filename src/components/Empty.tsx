@@ -6,13 +6,13 @@ import { useT } from "@/lib/store";
 import { corner, gap, themed } from "@/theme";
 
 import { Button } from "./Button";
-import { Glyph, type GlyphName } from "./Glyph";
+import { Icon, type IconName } from "./Icon";
 import { Frame, Page } from "./Page";
+import { Text } from "./Text";
 import { leaveFor } from "./titles";
-import { Words } from "./Words";
 
 type Props = {
-  glyph: GlyphName;
+  icon: IconName;
   title: string;
   body?: string;
   level?: 1;
@@ -20,21 +20,21 @@ type Props = {
   ref?: Ref<View>;
 };
 
-export function Empty({ glyph, title, body, level, children, ref }: Props) {
+export function Empty({ icon, title, body, level, children, ref }: Props) {
   const styles = useStyles();
   return (
     <View style={styles.empty}>
       <View style={styles.disc}>
-        <Glyph name={glyph} size={32} />
+        <Icon name={icon} size={32} />
       </View>
       <View ref={ref} accessible tabIndex={-1} style={styles.words}>
-        <Words kind={level ? "lead" : "strong"} level={level} style={styles.centred}>
+        <Text kind={level ? "lead" : "strong"} level={level} style={styles.centred}>
           {title}
-        </Words>
+        </Text>
         {body && (
-          <Words ink="quiet" style={styles.centred}>
+          <Text ink="quiet" style={styles.centred}>
             {body}
-          </Words>
+          </Text>
         )}
       </View>
       {children}
@@ -63,7 +63,7 @@ export function Gone({ backTo }: { backTo: Href }) {
   const t = useT();
   return (
     <Page>
-      <Message glyph="leaf-outline" title={t("gone.title")} body={t("gone.body")}>
+      <Message icon="leaf-outline" title={t("gone.title")} body={t("gone.body")}>
         <Button look="solid" label={t("common.back")} onPress={() => leaveFor(backTo)} />
       </Message>
     </Page>

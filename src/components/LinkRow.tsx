@@ -3,13 +3,13 @@ import { View } from "react-native";
 
 import type { Palette } from "@/theme";
 
-import { Glyph, type GlyphName } from "./Glyph";
+import { Icon, type IconName } from "./Icon";
 import { useSurfaces } from "./surfaces";
 import { Tap, type TapProps } from "./Tap";
-import { Words } from "./Words";
+import { Text } from "./Text";
 
 type Props = TapProps & {
-  glyph?: GlyphName;
+  icon?: IconName;
   title: string;
   under?: string;
   ink?: keyof Palette;
@@ -18,24 +18,24 @@ type Props = TapProps & {
 };
 
 /** A tappable row: an icon, a title and a quiet line. `leads` adds a chevron. */
-export function LinkRow({ glyph, title, under, ink, leads, end, style, children, ...rest }: Props) {
+export function LinkRow({ icon, title, under, ink, leads, end, style, children, ...rest }: Props) {
   const surfaces = useSurfaces();
   return (
     <Tap {...rest} style={[surfaces.row, style]}>
-      {glyph && <Glyph name={glyph} ink={ink} />}
+      {icon && <Icon name={icon} ink={ink} />}
       <View style={surfaces.fill}>
-        <Words kind="strong" ink={ink === "danger" ? ink : "ink"}>
+        <Text kind="strong" ink={ink === "danger" ? ink : "ink"}>
           {title}
-        </Words>
+        </Text>
         {under && (
-          <Words kind="note" ink={ink ?? "quiet"}>
+          <Text kind="note" ink={ink ?? "quiet"}>
             {under}
-          </Words>
+          </Text>
         )}
         {children}
       </View>
       {end}
-      {leads && <Glyph name="chevron-forward" size={18} ink={ink ?? "quiet"} />}
+      {leads && <Icon name="chevron-forward" size={18} ink={ink ?? "quiet"} />}
     </Tap>
   );
 }

@@ -10,8 +10,8 @@ import { Rise } from "./motion";
 import { KeyboardFrame } from "./platform/KeyboardFrame";
 import { useSurfaces } from "./surfaces";
 import { TapShield } from "./TapShield";
+import { Text } from "./Text";
 import { ToastHost } from "./ToastHost";
-import { Words } from "./Words";
 
 type Props = {
   title: string;
@@ -46,11 +46,11 @@ export function Sheet({ title, onClose, holdsText, hasCancel, children }: Props)
         </View>
         <Rise style={[styles.sheet, { paddingBottom: bottom + gap.s }]}>
           <View style={styles.head}>
-            <Words kind="lead" level={2}>
+            <Text kind="lead" level={2}>
               {title}
-            </Words>
+            </Text>
             {!hasCancel && (
-              <RoundButton label={t("common.cancel")} glyph="close" onPress={onClose} />
+              <RoundButton label={t("common.cancel")} icon="close" onPress={onClose} />
             )}
           </View>
           {children}
@@ -77,7 +77,7 @@ export function Confirm({ title, body, confirm, cancel, onConfirm, onClose }: Co
   return (
     <Sheet title={title} onClose={onClose} hasCancel>
       <ScrollView contentContainerStyle={surfaces.padded}>
-        <Words ink="quiet">{body}</Words>
+        <Text ink="quiet">{body}</Text>
         <Button look="soft" label={cancel ?? t("common.cancel")} onPress={onClose} />
         <Button look="destroy" label={confirm} onAct={() => onConfirm().finally(onClose)} />
       </ScrollView>

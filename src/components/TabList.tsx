@@ -30,7 +30,7 @@ export function TabList<T extends { id: string }>({
   const addButton = (
     <Button
       look="solid"
-      glyph="add"
+      icon="add"
       label={add.label}
       onPress={() => router.navigate(add.editor)}
       style={styles.add}

@@ -2,10 +2,10 @@ import { View } from "react-native";
 
 import { corner, themed } from "@/theme";
 
-import { Glyph } from "./Glyph";
+import { Icon } from "./Icon";
 import { useSurfaces } from "./surfaces";
 import { Tap, type TapProps } from "./Tap";
-import { Words } from "./Words";
+import { Text } from "./Text";
 
 type Props = TapProps & { text: string; ticked: boolean; fades?: boolean };
 
@@ -16,11 +16,11 @@ export function TickRow({ text, ticked, fades, role = "checkbox", style, ...rest
   return (
     <Tap {...rest} role={role} aria-checked={ticked} style={[surfaces.row, style]}>
       <View style={[styles.ring, ticked && styles.ticked]}>
-        {ticked && <Glyph name="checkmark" size={18} ink="onAccent" />}
+        {ticked && <Icon name="checkmark" size={18} ink="onAccent" />}
       </View>
-      <Words ink={fades && ticked ? "quiet" : "ink"} style={surfaces.fill}>
+      <Text ink={fades && ticked ? "quiet" : "ink"} style={surfaces.fill}>
         {text}
-      </Words>
+      </Text>
     </Tap>
   );
 }

@@ -6,10 +6,10 @@ import { create, useStore } from "zustand";
 import { app, useT } from "@/lib/store";
 import { corner, gap, MOTION_MS, themed } from "@/theme";
 
-import { Glyph } from "./Glyph";
+import { Icon } from "./Icon";
 import { useReducedMotion } from "./motion";
 import { Tap } from "./Tap";
-import { Words } from "./Words";
+import { Text } from "./Text";
 
 /** Each screen and sheet has a place for toasts. The one that mounted last shows them. */
 const useHosts = create<string[]>(() => []);
@@ -58,22 +58,22 @@ function CurrentToast() {
   const { hold, hideLater } = app.toasts;
   return (
     <View testID="toast" style={styles.toast}>
-      {toast.isError && <Glyph name="alert-circle-outline" ink="onToast" />}
+      {toast.isError && <Icon name="alert-circle-outline" ink="onToast" />}
       <View style={styles.words}>
-        <Words kind="strong" ink="onToast">
+        <Text kind="strong" ink="onToast">
           {toast.title}
-        </Words>
+        </Text>
         {toast.detail && (
-          <Words kind="note" ink="onToast" numberOfLines={4}>
+          <Text kind="note" ink="onToast" numberOfLines={4}>
             {toast.detail}
-          </Words>
+          </Text>
         )}
       </View>
       {toast.undo && (
         <Tap onAct={toast.undo} onFocus={hold} onBlur={hideLater} style={styles.undo}>
-          <Words kind="section" ink="toastAction">
+          <Text kind="section" ink="toastAction">
             {t("toast.undo")}
-          </Words>
+          </Text>
         </Tap>
       )}
     </View>

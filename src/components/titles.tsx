@@ -6,7 +6,7 @@ import { useT } from "@/lib/store";
 import { gap } from "@/theme";
 
 import { RoundButton } from "./Button";
-import { Words } from "./Words";
+import { Text } from "./Text";
 
 /** A link may have opened this screen with nothing behind it. */
 export const leaveFor = (fallback: Href) =>
@@ -25,10 +25,10 @@ export function TabTitle({
   return (
     <View style={styles.tabTitle}>
       <View style={styles.shrinks}>
-        <Words kind="title" level={1}>
+        <Text kind="title" level={1}>
           {title}
-        </Words>
-        {under && <Words ink="quiet">{under}</Words>}
+        </Text>
+        {under && <Text ink="quiet">{under}</Text>}
       </View>
       {action}
     </View>
@@ -44,13 +44,13 @@ export function BackBar({ title, backTo, closes, action }: BarProps) {
     <View style={styles.bar}>
       <RoundButton
         label={t(closes ? "common.close" : "common.back")}
-        glyph={closes ? "close" : "chevron-back"}
+        icon={closes ? "close" : "chevron-back"}
         onPress={() => leaveFor(backTo)}
       />
       <View style={styles.barWords}>
-        <Words kind="lead" level={1} style={styles.barTitle}>
+        <Text kind="lead" level={1} style={styles.barTitle}>
           {title}
-        </Words>
+        </Text>
         {!closes && action}
       </View>
       {closes && action}
@@ -60,9 +60,9 @@ export function BackBar({ title, backTo, closes, action }: BarProps) {
 
 export function SectionTitle({ children }: { children: string }) {
   return (
-    <Words kind="section" level={2} style={styles.section}>
+    <Text kind="section" level={2} style={styles.section}>
       {children}
-    </Words>
+    </Text>
   );
 }
 

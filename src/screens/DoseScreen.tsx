@@ -3,12 +3,12 @@ import { ScrollView, StyleSheet, View } from "react-native";
 
 import { Button } from "@/components/Button";
 import { Gone } from "@/components/Empty";
-import { Glyph } from "@/components/Glyph";
+import { Icon } from "@/components/Icon";
 import { useDoseWords } from "@/components/meds/dose-words";
 import { Page } from "@/components/Page";
 import { useSurfaces } from "@/components/surfaces";
+import { Text } from "@/components/Text";
 import { BackBar, leaveFor } from "@/components/titles";
-import { Words } from "@/components/Words";
 import { canSnooze } from "@/lib/rules/dose-marks";
 import { doseNamedBy, findDose, isMarked, lastTakenAt, type DoseLink } from "@/lib/rules/doses";
 import { app, useFormats, useMoment, useT, useTables } from "@/lib/store";
@@ -49,7 +49,7 @@ export function DoseScreen({ link }: { link: DoseLink }) {
       <>
         <Button
           look="solid"
-          glyph="checkmark"
+          icon="checkmark"
           label={t("dose.taken")}
           onAct={() => thenLeave(app.meds.mark(dose, "taken"))}
           style={styles.main}
@@ -89,26 +89,26 @@ export function DoseScreen({ link }: { link: DoseLink }) {
           ]}
         >
           <View>
-            <Words kind="title" level={2}>
+            <Text kind="title" level={2}>
               {med.name}
-            </Words>
-            {med.note !== "" && <Words ink="quiet">{med.note}</Words>}
+            </Text>
+            {med.note !== "" && <Text ink="quiet">{med.note}</Text>}
           </View>
           <View>
-            <Words kind="lead">{formats.time(dose.time)}</Words>
-            <Words>{formats.longDay(dose.date)}</Words>
+            <Text kind="lead">{formats.time(dose.time)}</Text>
+            <Text>{formats.longDay(dose.date)}</Text>
           </View>
-          <Words role="status" kind="strong" ink="accent">
+          <Text role="status" kind="strong" ink="accent">
             {words.state(dose)}
-          </Words>
+          </Text>
         </View>
         <View style={surfaces.row}>
-          <Glyph name="time-outline" ink="quiet" />
-          <Words ink="quiet">
+          <Icon name="time-outline" ink="quiet" />
+          <Text ink="quiet">
             {lastTaken
               ? t("dose.lastTaken", { when: words.whenAt(lastTaken) })
               : t("dose.neverTaken")}
-          </Words>
+          </Text>
         </View>
       </ScrollView>
     </Page>

@@ -1,6 +1,6 @@
 import { ScrollView, StyleSheet, View } from "react-native";
 
-import { Glyph } from "@/components/Glyph";
+import { Icon } from "@/components/Icon";
 import { DueKeepers } from "@/components/keepers/KeeperRow";
 import { DueDoses } from "@/components/meds/DueDoses";
 import { OneThingCard } from "@/components/one-thing/OneThingCard";
@@ -8,8 +8,8 @@ import { Page } from "@/components/Page";
 import { WhenLoaded } from "@/components/shell/WhenLoaded";
 import { CaptureDock } from "@/components/sparks/CaptureDock";
 import { useSurfaces } from "@/components/surfaces";
+import { Text } from "@/components/Text";
 import { TabTitle } from "@/components/titles";
-import { Words } from "@/components/Words";
 import { isWelcomedBack } from "@/lib/rules/days-away";
 import { useData, useDay, useFormats, useT } from "@/lib/store";
 import { gap } from "@/theme";
@@ -20,10 +20,10 @@ function WelcomeBack() {
   if (!useData((data) => isWelcomedBack(data.settings, day))) return null;
   return (
     <View style={styles.welcome}>
-      <Glyph name="leaf-outline" size={20} />
-      <Words kind="strong" ink="accent">
+      <Icon name="leaf-outline" size={20} />
+      <Text kind="strong" ink="accent">
         {t("home.welcome")}
-      </Words>
+      </Text>
     </View>
   );
 }

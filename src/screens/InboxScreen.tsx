@@ -99,7 +99,7 @@ export function InboxScreen() {
             <SparkRow spark={item} focus={focus} onRoute={setRouting} />
           )
         }
-        empty={{ glyph: "sparkles-outline", title: t("sparks.empty") }}
+        empty={{ icon: "sparkles-outline", title: t("sparks.empty") }}
       />
       {routing && (
         <RoutineChooser

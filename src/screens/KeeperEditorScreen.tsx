@@ -4,7 +4,6 @@ import { StyleSheet, View } from "react-native";
 
 import { RoundButton } from "@/components/Button";
 import { Chips } from "@/components/forms/Chips";
-import type { EditedProps } from "@/components/forms/Edited";
 import {
   DeleteRow,
   Editor,
@@ -12,11 +11,12 @@ import {
   EditorSection,
   useEditor,
 } from "@/components/forms/Editor";
+import type { EditorProps } from "@/components/forms/EditorRoute";
 import { FlawLine } from "@/components/forms/Field";
 import { FormField } from "@/components/forms/FormField";
 import { WhenInput } from "@/components/platform/WhenInput";
 import { useSurfaces } from "@/components/surfaces";
-import { Words } from "@/components/Words";
+import { Text } from "@/components/Text";
 import { keeperForm, type KeeperFields, type KeeperForm } from "@/lib/rules/forms";
 import { LIMITS } from "@/lib/rules/limits";
 import type { Keeper } from "@/lib/rules/records";
@@ -54,7 +54,7 @@ function OptionalWhen({ control, name }: OptionalProps) {
         {field.value && (
           <RoundButton
             look="quiet"
-            glyph="close"
+            icon="close"
             label={t("common.remove")}
             about={label}
             onPress={() => field.onChange(null)}
@@ -62,14 +62,14 @@ function OptionalWhen({ control, name }: OptionalProps) {
         )}
       </View>
       <FlawLine flaw={fieldState.error?.message} />
-      <Words kind="note" ink="quiet">
+      <Text kind="note" ink="quiet">
         {t(`keepers.${name}Hint`)}
-      </Words>
+      </Text>
     </EditorSection>
   );
 }
 
-export function KeeperEditorScreen({ id, record }: EditedProps<Keeper>) {
+export function KeeperEditorScreen({ id, record }: EditorProps<Keeper>) {
   const t = useT();
   const { today } = useDay();
   const { title, intervalCount, intervalUnit, lastDoneAt, reminderTime } = record ?? NEW_KEEPER;

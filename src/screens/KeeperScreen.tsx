@@ -3,13 +3,13 @@ import { View } from "react-native";
 
 import { Button } from "@/components/Button";
 import { Gone } from "@/components/Empty";
-import { Glyph } from "@/components/Glyph";
+import { Icon } from "@/components/Icon";
 import { useKeeperWords } from "@/components/keepers/keeper-words";
 import { List } from "@/components/List";
 import { Page } from "@/components/Page";
 import { useSurfaces } from "@/components/surfaces";
+import { Text } from "@/components/Text";
 import { BackBar, SectionTitle } from "@/components/titles";
-import { Words } from "@/components/Words";
 import { completionsOf, dated } from "@/lib/rules/keepers";
 import type { Keeper } from "@/lib/rules/records";
 import { rowById } from "@/lib/rules/table";
@@ -26,14 +26,12 @@ function Summary({ keeper }: { keeper: Keeper }) {
   return (
     <View style={[surfaces.card, surfaces.padded]}>
       <View>
-        <Words kind="label" ink="accent">
+        <Text kind="label" ink="accent">
           {words.dueIn}
-        </Words>
-        <Words kind="lead">{words.dueDate}</Words>
+        </Text>
+        <Text kind="lead">{words.dueDate}</Text>
       </View>
-      <Words ink="quiet">
-        {[words.every, words.lastDone, reminder].filter(Boolean).join("\n")}
-      </Words>
+      <Text ink="quiet">{[words.every, words.lastDone, reminder].filter(Boolean).join("\n")}</Text>
       {item.stage !== "doneToday" && (
         <Button look="solid" label={t("common.done")} onAct={() => app.keepers.done(keeper.id)} />
       )}
@@ -68,11 +66,11 @@ export function KeeperScreen({ id }: { id: string }) {
         }
         renderItem={({ item }) => (
           <View testID="completion" style={[surfaces.card, surfaces.row]}>
-            <Glyph name="checkmark-circle-outline" />
-            <Words>{formats.date(item.doneAt)}</Words>
+            <Icon name="checkmark-circle-outline" />
+            <Text>{formats.date(item.doneAt)}</Text>
           </View>
         )}
-        ListEmptyComponent={<Words ink="quiet">{t("keepers.noHistory")}</Words>}
+        ListEmptyComponent={<Text ink="quiet">{t("keepers.noHistory")}</Text>}
       />
     </Page>
   );

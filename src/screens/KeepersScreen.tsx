@@ -21,7 +21,7 @@ export function KeepersScreen() {
       }
       rows={keepers}
       renderRow={(keeper) => <KeeperRow keeper={keeper} />}
-      empty={<Empty glyph="calendar-outline" title={t("keepers.empty")} />}
+      empty={<Empty icon="calendar-outline" title={t("keepers.empty")} />}
     />
   );
 }

@@ -1,7 +1,6 @@
 import { valibotResolver } from "@hookform/resolvers/valibot";
 import { useController, useForm, useFormState } from "react-hook-form";
 
-import type { EditedProps } from "@/components/forms/Edited";
 import {
   DeleteRow,
   Editor,
@@ -9,6 +8,7 @@ import {
   EditorSection,
   useEditor,
 } from "@/components/forms/Editor";
+import type { EditorProps } from "@/components/forms/EditorRoute";
 import { FormField } from "@/components/forms/FormField";
 import { Toggle } from "@/components/forms/Toggle";
 import { DaysFields, TimesFields, USUAL_TIMES } from "@/components/meds/ScheduleFields";
@@ -26,7 +26,7 @@ const NEW_MED: MedForm = {
   active: true,
 };
 
-export function MedEditorScreen({ id, record }: EditedProps<Med>) {
+export function MedEditorScreen({ id, record }: EditorProps<Med>) {
   const t = useT();
   const { name, note, scheduleType, times, weekdays, active } = record ?? NEW_MED;
   const { control, handleSubmit } = useForm({

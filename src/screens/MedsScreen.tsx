@@ -15,7 +15,7 @@ export function MedsScreen() {
       banner={<AccessBanner channel="meds" hasReminders={meds.some((med) => med.active)} />}
       rows={meds}
       renderRow={(med) => <MedCard med={med} />}
-      empty={<Empty glyph="medkit-outline" title={t("meds.empty")} />}
+      empty={<Empty icon="medkit-outline" title={t("meds.empty")} />}
     />
   );
 }

@@ -19,7 +19,7 @@ import { gap } from "@/theme";
 
 type Option = Routine | Keeper | Spark;
 
-const GLYPHS = {
+const ICONS = {
   routine: "list-outline",
   keeper: "calendar-outline",
   spark: "sparkles-outline",
@@ -31,7 +31,7 @@ const titleOf = (option: Option) =>
 function useOptions() {
   const { routines, keepers, sparks } = useTables("routines", "keepers", "sparks");
   const day = useDay();
-  const sections: { key: keyof typeof GLYPHS; data: readonly Option[] }[] = [
+  const sections: { key: keyof typeof ICONS; data: readonly Option[] }[] = [
     { key: "routine", data: allRows(routines) },
     { key: "keeper", data: dueKeepers(keepers, day).map(({ keeper }) => keeper) },
     { key: "spark", data: findSparks(sparks, "inbox") },
@@ -81,7 +81,7 @@ export function PickScreen() {
         )}
         renderItem={({ item, section: { key } }) => (
           <LinkRow
-            glyph={GLYPHS[key]}
+            icon={ICONS[key]}
             title={titleOf(item)}
             onAct={() => pick({ type: key, id: item.id })}
             style={[surfaces.ruled, styles.option]}

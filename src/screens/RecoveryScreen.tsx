@@ -12,7 +12,7 @@ export function RecoveryScreen({ cause }: { cause: "unreadable" | "newer" | "inA
   const t = useT();
   const surfaces = useSurfaces();
   const words = { title: t(`recovery.${cause}.title`), body: t(`recovery.${cause}.body`) };
-  if (cause === "inAnotherTab") return <MessageFrame glyph="browsers-outline" {...words} />;
+  if (cause === "inAnotherTab") return <MessageFrame icon="browsers-outline" {...words} />;
 
   async function tryAgain() {
     await app.load();
@@ -21,11 +21,11 @@ export function RecoveryScreen({ cause }: { cause: "unreadable" | "newer" | "inA
   }
 
   return (
-    <MessageFrame glyph="file-tray-full-outline" {...words}>
+    <MessageFrame icon="file-tray-full-outline" {...words}>
       <Button look="solid" label={t("common.tryAgain")} onAct={tryAgain} />
       <View style={[surfaces.card, styles.ways]}>
         <LinkRow
-          glyph="share-outline"
+          icon="share-outline"
           title={t("recovery.saveRaw")}
           under={t("recovery.saveRawHint")}
           onPress={backupActions(app).saveRawData}

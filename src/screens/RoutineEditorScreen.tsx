@@ -4,14 +4,14 @@ import { useFieldArray, useForm, useFormState } from "react-hook-form";
 import { View } from "react-native";
 
 import { Button } from "@/components/Button";
-import type { EditedProps } from "@/components/forms/Edited";
 import { DeleteRow, Editor, EditorSection, useEditor } from "@/components/forms/Editor";
+import type { EditorProps } from "@/components/forms/EditorRoute";
 import { FlawLine } from "@/components/forms/Field";
 import { FormField } from "@/components/forms/FormField";
 import { DragList } from "@/components/platform/DragList";
 import { StepField } from "@/components/routines/StepField";
 import { useSurfaces } from "@/components/surfaces";
-import { Words } from "@/components/Words";
+import { Text } from "@/components/Text";
 import { routineForm, type RoutineForm } from "@/lib/rules/forms";
 import { LIMITS } from "@/lib/rules/limits";
 import type { Routine } from "@/lib/rules/records";
@@ -26,7 +26,7 @@ function valuesOf(routine: Routine | undefined): RoutineForm {
   return { name: routine.name, steps: steps.map(({ id, text }) => ({ id, text, isNew: false })) };
 }
 
-export function RoutineEditorScreen({ id, record }: EditedProps<Routine>) {
+export function RoutineEditorScreen({ id, record }: EditorProps<Routine>) {
   const t = useT();
   const surfaces = useSurfaces();
   const [defaultValues] = useState(() => valuesOf(record));
@@ -86,9 +86,9 @@ export function RoutineEditorScreen({ id, record }: EditedProps<Routine>) {
               enterKeyHint="next"
               onEnter={() => goToStep(0)}
             />
-            <Words kind="section" level={2}>
+            <Text kind="section" level={2}>
               {t("routines.stepsTitle")}
-            </Words>
+            </Text>
           </EditorSection>
         }
         footer={
@@ -96,12 +96,12 @@ export function RoutineEditorScreen({ id, record }: EditedProps<Routine>) {
             <EditorSection>
               <FlawLine flaw={(errors.steps?.root ?? errors.steps)?.message} limit={LIMITS.steps} />
               {isFull ? (
-                <Words kind="note" ink="quiet">
+                <Text kind="note" ink="quiet">
                   {t("routines.full", { limit: LIMITS.steps })}
-                </Words>
+                </Text>
               ) : (
                 <View style={surfaces.buttons}>
-                  <Button look="soft" glyph="add" label={t("routines.addStep")} onPress={addStep} />
+                  <Button look="soft" icon="add" label={t("routines.addStep")} onPress={addStep} />
                 </View>
               )}
             </EditorSection>

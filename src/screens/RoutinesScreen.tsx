@@ -13,7 +13,7 @@ export function RoutinesScreen() {
       add={{ label: t("routines.new"), editor: "/routines/edit" }}
       rows={routines}
       renderRow={(routine) => <RoutineCard routine={routine} />}
-      empty={<Empty glyph="list-outline" title={t("routines.empty")} />}
+      empty={<Empty icon="list-outline" title={t("routines.empty")} />}
     />
   );
 }

@@ -7,9 +7,9 @@ import { LinkRow } from "@/components/LinkRow";
 import { Page } from "@/components/Page";
 import { DeleteAllRow, ImportRow } from "@/components/settings/DataControls";
 import { useSurfaces } from "@/components/surfaces";
+import { Text } from "@/components/Text";
 import { TickRow } from "@/components/TickRow";
 import { SectionTitle, TabTitle } from "@/components/titles";
-import { Words } from "@/components/Words";
 import { app, useData, useT } from "@/lib/store";
 import { backupActions } from "@/lib/store/backup-actions";
 import { languageOf, LANGUAGES } from "@/lib/store/language";
@@ -21,9 +21,9 @@ function NotificationStatus() {
   const hindrance = hindranceOf(status, ["meds", "keepers"]);
   return (
     <View style={[surfaces.card, surfaces.padded]}>
-      <Words role="status">
+      <Text role="status">
         {t(`access.${hindrance ?? (status.access ? "granted" : "checking")}`)}
-      </Words>
+      </Text>
       <View style={surfaces.buttons}>
         <RemedyButton hindrance={hindrance} />
       </View>
@@ -60,16 +60,16 @@ export function SettingsScreen() {
     <Page inTabs>
       <ScrollView contentContainerStyle={surfaces.scrolled}>
         <TabTitle title={t("tabs.settings")} />
-        <Words kind="section" level={2}>
+        <Text kind="section" level={2}>
           {t("settings.notifications")}
-        </Words>
+        </Text>
         <NotificationStatus />
         <SectionTitle>{t("settings.language")}</SectionTitle>
         <LanguageChoice />
         <SectionTitle>{t("settings.data")}</SectionTitle>
         <View style={surfaces.card}>
           <LinkRow
-            glyph="share-outline"
+            icon="share-outline"
             title={t("backup.export")}
             under={t("backup.exportHint")}
             onPress={backupActions(app).exportBackup}
@@ -79,11 +79,11 @@ export function SettingsScreen() {
         </View>
         <SectionTitle>{t("settings.about")}</SectionTitle>
         <View style={[surfaces.card, surfaces.padded]}>
-          <Words kind="strong">
+          <Text kind="strong">
             {t("settings.version", { version: Constants.expoConfig?.version })}
-          </Words>
-          <Words ink="quiet">{t("settings.notMedical")}</Words>
-          <Words ink="quiet">{t("settings.privacy")}</Words>
+          </Text>
+          <Text ink="quiet">{t("settings.notMedical")}</Text>
+          <Text ink="quiet">{t("settings.privacy")}</Text>
         </View>
       </ScrollView>
     </Page>

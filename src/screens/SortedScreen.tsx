@@ -22,7 +22,7 @@ export function SortedScreen() {
         sparks={search.sparks}
         focus={focus}
         renderRow={(spark) => <SortedRow spark={spark} focus={focus} />}
-        empty={{ glyph: "archive-outline", title: t("sorted.empty") }}
+        empty={{ icon: "archive-outline", title: t("sorted.empty") }}
       />
     </Page>
   );

@@ -1,4 +1,4 @@
-import { Edited } from "@/components/forms/Edited";
+import { EditorRoute } from "@/components/forms/EditorRoute";
 import { WhenLoaded } from "@/components/shell/WhenLoaded";
 import { Deferred } from "@/screens/Deferred";
 
@@ -6,7 +6,7 @@ export default function KeeperEditorRoute() {
   return (
     <WhenLoaded>
       <Deferred>
-        {({ KeeperEditorScreen }) => <Edited table="keepers" editor={KeeperEditorScreen} />}
+        {({ KeeperEditorScreen }) => <EditorRoute table="keepers" editor={KeeperEditorScreen} />}
       </Deferred>
     </WhenLoaded>
   );

@@ -1,4 +1,4 @@
-import { Edited } from "@/components/forms/Edited";
+import { EditorRoute } from "@/components/forms/EditorRoute";
 import { WhenLoaded } from "@/components/shell/WhenLoaded";
 import { Deferred } from "@/screens/Deferred";
 
@@ -6,7 +6,7 @@ export default function MedEditorRoute() {
   return (
     <WhenLoaded>
       <Deferred>
-        {({ MedEditorScreen }) => <Edited table="meds" editor={MedEditorScreen} />}
+        {({ MedEditorScreen }) => <EditorRoute table="meds" editor={MedEditorScreen} />}
       </Deferred>
     </WhenLoaded>
   );

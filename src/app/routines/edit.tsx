@@ -1,4 +1,4 @@
-import { Edited } from "@/components/forms/Edited";
+import { EditorRoute } from "@/components/forms/EditorRoute";
 import { WhenLoaded } from "@/components/shell/WhenLoaded";
 import { Deferred } from "@/screens/Deferred";
 
@@ -6,7 +6,7 @@ export default function RoutineEditorRoute() {
   return (
     <WhenLoaded>
       <Deferred>
-        {({ RoutineEditorScreen }) => <Edited table="routines" editor={RoutineEditorScreen} />}
+        {({ RoutineEditorScreen }) => <EditorRoute table="routines" editor={RoutineEditorScreen} />}
       </Deferred>
     </WhenLoaded>
   );

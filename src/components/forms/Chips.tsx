@@ -4,7 +4,7 @@ import { corner, gap, themed } from "@/theme";
 
 import { useSurfaces } from "../surfaces";
 import { Tap } from "../Tap";
-import { Words } from "../Words";
+import { Text } from "../Text";
 
 type Props<T> = {
   label: string;
@@ -35,9 +35,9 @@ export function Chips<T extends string | number>({ label, options, chosen, onCho
             onPress={() => onChoose(value)}
             style={[styles.chip, many && styles.round, isOn && styles.on]}
           >
-            <Words kind="label" ink={isOn ? "onAccent" : "ink"}>
+            <Text kind="label" ink={isOn ? "onAccent" : "ink"}>
               {text}
-            </Words>
+            </Text>
           </Tap>
         );
       })}

@@ -10,8 +10,8 @@ import { Button, RoundButton } from "../Button";
 import { Page } from "../Page";
 import { Confirm } from "../Sheet";
 import { useSurfaces } from "../surfaces";
+import { Text } from "../Text";
 import { BackBar, leaveFor } from "../titles";
-import { Words } from "../Words";
 
 /** Leaving with unsaved changes asks first, whether by the close button or the system's back. */
 export function useEditor(home: Href, isDirty: boolean) {
@@ -54,7 +54,7 @@ type Props = {
 export function Editor({ editing: { home, leave, stay }, title, onSave, children }: Props) {
   const t = useT();
   const save = (
-    <RoundButton look="solid" glyph="checkmark" label={t("common.save")} onAct={onSave} />
+    <RoundButton look="solid" icon="checkmark" label={t("common.save")} onAct={onSave} />
   );
   return (
     <Page flat bar={<BackBar closes title={title} backTo={home} action={save} />}>
@@ -91,9 +91,9 @@ export function EditorSection({ title, children }: { title?: string; children: R
   return (
     <View style={[surfaces.padded, surfaces.ruled]}>
       {title && (
-        <Words kind="section" level={2}>
+        <Text kind="section" level={2}>
           {title}
-        </Words>
+        </Text>
       )}
       {children}
     </View>
@@ -113,7 +113,7 @@ export function DeleteRow({ editing, label, name, body, remove }: DeleteProps) {
   const [isAsking, setAsking] = useState(false);
   return (
     <EditorSection>
-      <Button look="danger" glyph="trash-outline" label={label} onPress={() => setAsking(true)} />
+      <Button look="danger" icon="trash-outline" label={label} onPress={() => setAsking(true)} />
       {isAsking && (
         <Confirm
           title={t("editor.deleteTitle", { name })}

@@ -6,7 +6,7 @@ import { lengthOf } from "@/lib/rules/text";
 import { app, useT } from "@/lib/store";
 import { corner, gap, themed } from "@/theme";
 
-import { Words } from "../Words";
+import { Text } from "../Text";
 import { Input, type InputProps } from "./Input";
 
 /** A line that screen readers speak as soon as it appears. */
@@ -19,9 +19,9 @@ export function AlertLine({
 }) {
   useEffect(() => app.device.feedback.announce(message), [message]);
   return (
-    <Words role="alert" kind="label" ink={ink}>
+    <Text role="alert" kind="label" ink={ink}>
       {message}
-    </Words>
+    </Text>
   );
 }
 
@@ -42,9 +42,9 @@ export function Field({ flaw, limit, ...input }: FieldProps) {
   const styles = useStyles();
   return (
     <View style={styles.field}>
-      <Words aria-hidden kind="label" ink="quiet">
+      <Text aria-hidden kind="label" ink="quiet">
         {input.label}
-      </Words>
+      </Text>
       <Input
         {...input}
         aria-invalid={!!flaw}

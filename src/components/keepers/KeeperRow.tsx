@@ -8,11 +8,11 @@ import { app, useData, useDay, useT } from "@/lib/store";
 import { gap } from "@/theme";
 
 import { Button } from "../Button";
-import { Glyph } from "../Glyph";
+import { Icon } from "../Icon";
 import { LinkRow } from "../LinkRow";
 import { useSurfaces } from "../surfaces";
+import { Text } from "../Text";
 import { SectionTitle } from "../titles";
-import { Words } from "../Words";
 import { useKeeperWords } from "./keeper-words";
 
 const MOST_ON_HOME = 3;
@@ -31,16 +31,16 @@ export const KeeperRow = memo(function KeeperRow({ keeper }: { keeper: Keeper })
         onPress={() => router.navigate({ pathname: "/keepers/[id]", params: { id } })}
         style={styles.words}
       >
-        <Words kind={isNear ? "label" : "note"} ink={isNear ? "accent" : "quiet"}>
+        <Text kind={isNear ? "label" : "note"} ink={isNear ? "accent" : "quiet"}>
           {`${words.dueIn} · ${words.dueDate}`}
-        </Words>
-        <Words kind="note" ink="quiet">
+        </Text>
+        <Text kind="note" ink="quiet">
           {words.lastDone}
-        </Words>
+        </Text>
       </LinkRow>
       <View style={styles.end}>
         {item.stage === "doneToday" ? (
-          <Glyph name="checkmark-circle" size={28} />
+          <Icon name="checkmark-circle" size={28} />
         ) : (
           <Button
             look="soft"

@@ -21,7 +21,7 @@ export function DueDoses() {
           key={doseKey(dose)}
           leads
           testID="due-dose"
-          glyph="medkit-outline"
+          icon="medkit-outline"
           ink="warmInk"
           title={dose.med.name}
           under={isSnoozing(dose, moment.now) ? words.state(dose) : words.when(dose)}

@@ -6,14 +6,14 @@ import type { Med } from "@/lib/rules/records";
 import { useData, useFormats, useMoment, useT } from "@/lib/store";
 import { gap, themed } from "@/theme";
 
-import { Glyph } from "../Glyph";
+import { Icon } from "../Icon";
 import { LinkRow } from "../LinkRow";
 import { useSurfaces } from "../surfaces";
 import { Tap } from "../Tap";
-import { Words } from "../Words";
+import { Text } from "../Text";
 import { openDose, useDoseWords } from "./dose-words";
 
-function glyphOf({ log }: Dose) {
+function iconOf({ log }: Dose) {
   if (log?.status === "taken") return "checkmark-circle";
   return log?.status === "skipped" ? "remove-circle-outline" : "ellipse-outline";
 }
@@ -40,9 +40,9 @@ export function MedCard({ med }: { med: Med }) {
         onPress={() => router.navigate({ pathname: "/meds/edit", params: { id: med.id } })}
       >
         {med.note !== "" && (
-          <Words kind="note" ink="quiet">
+          <Text kind="note" ink="quiet">
             {med.note}
-          </Words>
+          </Text>
         )}
       </LinkRow>
       {doses.map((dose) => {
@@ -54,11 +54,11 @@ export function MedCard({ med }: { med: Med }) {
             onPress={() => openDose(dose)}
             style={[surfaces.row, surfaces.ruled, styles.dose, isDue && styles.due]}
           >
-            <Glyph name={glyphOf(dose)} ink={isDue ? "warmInk" : "accent"} />
-            <Words style={styles.time}>{formats.time(dose.time)}</Words>
-            <Words kind="label" ink={isDue ? "warmInk" : "quiet"}>
+            <Icon name={iconOf(dose)} ink={isDue ? "warmInk" : "accent"} />
+            <Text style={styles.time}>{formats.time(dose.time)}</Text>
+            <Text kind="label" ink={isDue ? "warmInk" : "quiet"}>
               {words.state(dose)}
-            </Words>
+            </Text>
           </Tap>
         );
       })}

@@ -81,7 +81,7 @@ export function TimesFields({ control }: Props) {
             {times.length > 1 && (
               <RoundButton
                 look="quiet"
-                glyph="close"
+                icon="close"
                 label={t("common.remove")}
                 about={label}
                 onAct={async () => field.onChange(times.filter((_, at) => at !== index))}
@@ -95,7 +95,7 @@ export function TimesFields({ control }: Props) {
         <View style={surfaces.buttons}>
           <Button
             look="soft"
-            glyph="add"
+            icon="add"
             label={t("meds.addTime")}
             onPress={() => field.onChange([...times, unused])}
           />

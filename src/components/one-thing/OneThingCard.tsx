@@ -8,12 +8,12 @@ import { app, useData, useDay, useT } from "@/lib/store";
 import { corner, gap, themed } from "@/theme";
 
 import { Button } from "../Button";
-import { Glyph } from "../Glyph";
+import { Icon } from "../Icon";
 import { useSurfaces } from "../surfaces";
 import { Tap } from "../Tap";
-import { Words } from "../Words";
+import { Text } from "../Text";
 
-const STAGE_GLYPHS = {
+const STAGE_ICONS = {
   picked: "flag-outline",
   started: "sunny",
   done: "checkmark-circle",
@@ -36,20 +36,20 @@ function NoPick({ offer }: { offer: OneThing | undefined }) {
     <View testID="one-thing" style={[surfaces.card, styles.card]}>
       <Tap onPress={openPicker} style={[styles.part, styles.prompt, !offer && styles.tall]}>
         <View style={[surfaces.fill, styles.words]}>
-          <Words kind="lead">{t("oneThing.pick")}</Words>
-          <Words ink="quiet">{t("oneThing.pickHint")}</Words>
+          <Text kind="lead">{t("oneThing.pick")}</Text>
+          <Text ink="quiet">{t("oneThing.pickHint")}</Text>
         </View>
         <View style={styles.disc}>
-          <Glyph name="flag-outline" size={28} ink="onAccent" />
+          <Icon name="flag-outline" size={28} ink="onAccent" />
         </View>
       </Tap>
       {offer && (
         <View style={[styles.part, surfaces.ruled]}>
           <View style={styles.words}>
-            <Words kind="label" ink="quiet" level={2}>
+            <Text kind="label" ink="quiet" level={2}>
               {t("oneThing.carryOverAsk")}
-            </Words>
-            <Words kind="strong">{offer.title}</Words>
+            </Text>
+            <Text kind="strong">{offer.title}</Text>
           </View>
           <View style={surfaces.buttons}>
             <Button
@@ -88,18 +88,18 @@ function TodaysPick({ pick }: { pick: OneThing }) {
       style={[surfaces.card, styles.card, styles.part, status === "started" && styles.started]}
     >
       <View role="status" style={styles.stage}>
-        <Glyph name={STAGE_GLYPHS[status]} size={20} />
-        <Words kind={status === "started" ? "section" : "label"} ink="accent">
+        <Icon name={STAGE_ICONS[status]} size={20} />
+        <Text kind={status === "started" ? "section" : "label"} ink="accent">
           {t(`oneThing.stage.${status}`)}
-        </Words>
+        </Text>
       </View>
-      <Words kind="lead" level={2} ink={status === "done" ? "quiet" : "ink"}>
+      <Text kind="lead" level={2} ink={status === "done" ? "quiet" : "ink"}>
         {title}
-      </Words>
+      </Text>
       {routine && status === "started" && (
         <Button
           small
-          glyph="list-outline"
+          icon="list-outline"
           label={t("oneThing.openSteps")}
           onPress={openRun}
           style={styles.link}

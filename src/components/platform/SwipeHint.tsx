@@ -3,10 +3,10 @@ import { View } from "react-native";
 
 import { corner, gap, themed } from "@/theme";
 
-import { Glyph, type GlyphName } from "../Glyph";
-import { Words } from "../Words";
+import { Icon, type IconName } from "../Icon";
+import { Text } from "../Text";
 
-export type Swipe = { label: string; glyph: GlyphName; run: () => void };
+export type Swipe = { label: string; icon: IconName; run: () => void };
 
 /** `toRight` and `toLeft` name the way the finger moves. */
 export type SwipeRowProps = { toRight?: Swipe; toLeft: Swipe; children: ReactNode };
@@ -19,10 +19,10 @@ export function SwipeHint({ swipe, side }: { swipe: Swipe; side: "left" | "right
   const styles = useStyles();
   return (
     <View aria-hidden style={[styles.hint, styles[side]]}>
-      <Glyph name={swipe.glyph} />
-      <Words kind="label" ink="accent">
+      <Icon name={swipe.icon} />
+      <Text kind="label" ink="accent">
         {swipe.label}
-      </Words>
+      </Text>
     </View>
   );
 }

@@ -4,7 +4,7 @@ import { openRunOf, stepsOf, tickedCount } from "@/lib/rules/routines";
 import { useData, useT } from "@/lib/store";
 import { corner, gap, themed } from "@/theme";
 
-import { Words } from "../Words";
+import { Text } from "../Text";
 
 export function useRun(routineId: string) {
   const steps = useData((data) => stepsOf(data.routineSteps, routineId));
@@ -17,9 +17,9 @@ export function RunProgress({ ticked, total }: { ticked: number; total: number }
   const styles = useStyles();
   return (
     <View style={styles.line}>
-      <Words kind="label" ink="accent">
+      <Text kind="label" ink="accent">
         {t("routines.progress", { ticked, total })}
-      </Words>
+      </Text>
       <View style={styles.track}>
         <View style={[styles.filled, { width: `${(100 * ticked) / total}%` }]} />
       </View>

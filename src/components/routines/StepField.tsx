@@ -9,7 +9,7 @@ import { gap, TARGET, themed } from "@/theme";
 import { RoundButton } from "../Button";
 import { FlawLine } from "../forms/Field";
 import { Input } from "../forms/Input";
-import { Glyph } from "../Glyph";
+import { Icon } from "../Icon";
 import { DragHandle } from "../platform/DragList";
 import { SwipeRow } from "../platform/SwipeRow";
 import { useSurfaces } from "../surfaces";
@@ -33,14 +33,14 @@ export function StepField({ control, index, isLast, autoFocus, onMove, onRemove,
     fieldState: { error },
   } = useController({ control, name: `steps.${index}.text` });
   const label = t("routines.step", { number: index + 1 });
-  const remove = { label: t("common.remove"), glyph: "close", run: () => onRemove(index) } as const;
+  const remove = { label: t("common.remove"), icon: "close", run: () => onRemove(index) } as const;
 
   return (
     <SwipeRow toLeft={remove}>
       <View testID="step-row" style={[surfaces.ruled, styles.row]}>
         <DragHandle>
           <View style={styles.handle}>
-            <Glyph name="reorder-two-outline" ink="quiet" />
+            <Icon name="reorder-two-outline" ink="quiet" />
           </View>
         </DragHandle>
         <View style={styles.text}>
@@ -61,7 +61,7 @@ export function StepField({ control, index, isLast, autoFocus, onMove, onRemove,
         <View style={styles.buttons}>
           <RoundButton
             look="quiet"
-            glyph="chevron-up"
+            icon="chevron-up"
             label={t("routines.moveUp")}
             about={label}
             disabled={index === 0}
@@ -69,7 +69,7 @@ export function StepField({ control, index, isLast, autoFocus, onMove, onRemove,
           />
           <RoundButton
             look="quiet"
-            glyph="chevron-down"
+            icon="chevron-down"
             label={t("routines.moveDown")}
             about={label}
             disabled={isLast}
@@ -77,7 +77,7 @@ export function StepField({ control, index, isLast, autoFocus, onMove, onRemove,
           />
           <RoundButton
             look="quiet"
-            glyph={remove.glyph}
+            icon={remove.icon}
             label={remove.label}
             about={label}
             onAct={async () => remove.run()}

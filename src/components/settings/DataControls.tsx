@@ -18,7 +18,7 @@ export function ImportRow() {
   return (
     <>
       <LinkRow
-        glyph="download-outline"
+        icon="download-outline"
         title={t("backup.import")}
         under={t("backup.importHint")}
         onPress={() => chooseBackup().then(setBackup)}
@@ -48,7 +48,7 @@ export function DeleteAllRow({ title }: { title: string }) {
   return (
     <>
       <LinkRow
-        glyph="trash-outline"
+        icon="trash-outline"
         ink="danger"
         title={title}
         onPress={() => setAsking(true)}

@@ -5,7 +5,7 @@ import type { Ad } from "@/lib/device/ads";
 import { app, useT } from "@/lib/store";
 import { corner, gap, themed } from "@/theme";
 
-import { Words } from "../Words";
+import { Text } from "../Text";
 import { whenUntouched } from "./touches";
 
 /** An ad that takes longer would move a screen that is already in use. */
@@ -51,9 +51,9 @@ export function AdSlot({ ad, isCovered }: { ad: Ad; isCovered: boolean }) {
     <View style={[styles.room, { height: ad.height + gap.m }]}>
       {!isCovered && (
         <View testID="ad-slot" role="complementary" aria-label={t("ad")} style={styles.placeholder}>
-          <Words kind="caption" ink="quiet">
+          <Text kind="caption" ink="quiet">
             {t("ad")}
-          </Words>
+          </Text>
         </View>
       )}
     </View>

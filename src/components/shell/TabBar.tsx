@@ -6,17 +6,17 @@ import { View } from "react-native";
 import { useT } from "@/lib/store";
 import { COLUMN, corner, gap, themed } from "@/theme";
 
-import { Glyph } from "../Glyph";
+import { Icon } from "../Icon";
 import { Tap } from "../Tap";
-import { Words } from "../Words";
+import { Text } from "../Text";
 import { AdSlot, useAd } from "./AdSlot";
 
 const TABS = [
-  { route: "(home)", name: "home", glyph: "home" },
-  { route: "routines", name: "routines", glyph: "list" },
-  { route: "meds", name: "meds", glyph: "medkit" },
-  { route: "keepers", name: "keepers", glyph: "calendar" },
-  { route: "settings", name: "settings", glyph: "settings" },
+  { route: "(home)", name: "home", icon: "home" },
+  { route: "routines", name: "routines", icon: "list" },
+  { route: "meds", name: "meds", icon: "medkit" },
+  { route: "keepers", name: "keepers", icon: "calendar" },
+  { route: "settings", name: "settings", icon: "settings" },
 ] as const;
 
 const PATHS_WITH_AD = ["/", "/routines", "/keepers"];
@@ -46,7 +46,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
       <AdAboveTabs />
       <View role="navigation" style={[styles.bar, { paddingBottom: insets.bottom }]}>
         <View role="tablist" style={styles.tabs}>
-          {TABS.map(({ route, name, glyph }) => {
+          {TABS.map(({ route, name, icon }) => {
             const isCurrent = state.routes[state.index]?.name === route;
             const ink = isCurrent ? "accent" : "quiet";
             return (
@@ -58,11 +58,11 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
                 style={styles.tab}
               >
                 <View style={[styles.mark, isCurrent && styles.current]}>
-                  <Glyph name={isCurrent ? glyph : `${glyph}-outline`} ink={ink} />
+                  <Icon name={isCurrent ? icon : `${icon}-outline`} ink={ink} />
                 </View>
-                <Words kind="caption" ink={ink} numberOfLines={1} adjustsFontSizeToFit>
+                <Text kind="caption" ink={ink} numberOfLines={1} adjustsFontSizeToFit>
                   {t(`tabs.${name}`)}
-                </Words>
+                </Text>
               </Tap>
             );
           })}

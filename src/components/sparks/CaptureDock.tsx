@@ -5,10 +5,10 @@ import { sparkLists } from "@/lib/rules/sparks";
 import { useData, usePhase, useT } from "@/lib/store";
 import { corner, gap } from "@/theme";
 
-import { Glyph } from "../Glyph";
+import { Icon } from "../Icon";
 import { useSurfaces } from "../surfaces";
 import { Tap } from "../Tap";
-import { Words } from "../Words";
+import { Text } from "../Text";
 import { CaptureField } from "./CaptureField";
 
 function SparkCount() {
@@ -23,11 +23,11 @@ function SparkCount() {
         onPress={() => router.navigate("/sparks")}
         style={styles.count}
       >
-        <Glyph name="sparkles-outline" size={18} />
-        <Words kind="strong" ink="accent">
+        <Icon name="sparkles-outline" size={18} />
+        <Text kind="strong" ink="accent">
           {isReady ? t("capture.count", { count }) : t("sparks.title")}
-        </Words>
-        <Glyph name="chevron-forward" size={16} />
+        </Text>
+        <Icon name="chevron-forward" size={16} />
       </Tap>
     </View>
   );

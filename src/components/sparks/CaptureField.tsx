@@ -83,7 +83,7 @@ export function CaptureField() {
             { maxHeight: MOST_LINES * lettering.body.lineHeight * fontScale + gap.xl },
           ]}
         />
-        <RoundButton look="solid" glyph="arrow-up" label={t("capture.send")} onPress={send} />
+        <RoundButton look="solid" icon="arrow-up" label={t("capture.send")} onPress={send} />
       </View>
     </>
   );

@@ -7,7 +7,7 @@ import { gap } from "@/theme";
 
 import { Button } from "../Button";
 import { AlertLine } from "../forms/Field";
-import { Words } from "../Words";
+import { Text } from "../Text";
 
 type Props = { text: string; sentBlank: boolean; onSplit(): void };
 
@@ -28,18 +28,18 @@ export function CaptureHint({ text, sentBlank, onSplit }: Props) {
     if (reading.kind === "fits") {
       return (
         reading.longest >= LIMITS.sparkCounterFrom && (
-          <Words kind="label" ink="quiet">
+          <Text kind="label" ink="quiet">
             {counter}
-          </Words>
+          </Text>
         )
       );
     }
     return (
       <>
         <View style={styles.words}>
-          <Words kind="label" ink="danger">
+          <Text kind="label" ink="danger">
             {counter}
-          </Words>
+          </Text>
           <AlertLine ink="quiet" message={t("capture.tooLong")} />
         </View>
         <Button

@@ -45,7 +45,7 @@ export function RoutineChooser({ sparks, focus, onRouted, onClose }: Props) {
     return (
       <View style={[surfaces.ruled, styles.choice]}>
         <LinkRow
-          glyph="list-outline"
+          icon="list-outline"
           title={routine.name}
           under={t(isFull ? "chooser.full" : "routines.steps", { count })}
           onAct={async () =>
@@ -82,7 +82,7 @@ export function RoutineChooser({ sparks, focus, onRouted, onClose }: Props) {
             style={styles.list}
           />
           <LinkRow
-            glyph="add"
+            icon="add"
             title={t("routines.new")}
             onPress={() => setAsking("new")}
             style={[surfaces.ruled, styles.last]}

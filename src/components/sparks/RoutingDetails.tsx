@@ -10,7 +10,7 @@ import { useT } from "@/lib/store";
 import { Button } from "../Button";
 import { Field } from "../forms/Field";
 import { useSurfaces } from "../surfaces";
-import { Words } from "../Words";
+import { Text } from "../Text";
 
 type Props = {
   /** Without one, it asks for a new routine's name. */
@@ -50,10 +50,10 @@ export function RoutingDetails({ routine, longSpark, onRoute }: Props) {
       )}
       {longSpark && (
         <>
-          <Words style={[surfaces.card, surfaces.padded]}>{longSpark.text}</Words>
-          <Words kind="note" ink="quiet">
+          <Text style={[surfaces.card, surfaces.padded]}>{longSpark.text}</Text>
+          <Text kind="note" ink="quiet">
             {t("chooser.shorten", { limit: LIMITS.step })}
-          </Words>
+          </Text>
           <Field
             multiline
             autoFocus={!!routine}

@@ -5,7 +5,7 @@ import { gap, themed } from "@/theme";
 
 import { Button } from "../Button";
 import { useSurfaces } from "../surfaces";
-import { Words } from "../Words";
+import { Text } from "../Text";
 
 type Props = {
   count: number;
@@ -22,9 +22,9 @@ export function SelectionDock({ count, isAll, onToggleAll, onRoute, onLetGo }: P
   return (
     <View style={[surfaces.ruled, styles.dock]}>
       <View style={surfaces.buttons}>
-        <Words role="status" kind="strong" style={styles.grows}>
+        <Text role="status" kind="strong" style={styles.grows}>
           {t("sparks.selected", { count })}
-        </Words>
+        </Text>
         <Button
           small
           label={t(isAll ? "sparks.selectNone" : "sparks.selectAll")}

@@ -8,7 +8,7 @@ import { gap } from "@/theme";
 
 import { Button } from "../Button";
 import { useSurfaces } from "../surfaces";
-import { Words } from "../Words";
+import { Text } from "../Text";
 import type { RowFocus } from "./row-focus";
 
 export const SortedRow = memo(function SortedRow({
@@ -31,16 +31,16 @@ export const SortedRow = memo(function SortedRow({
         tabIndex={-1}
         style={[styles.words, isHeld && styles.alone]}
       >
-        <Words>{text}</Words>
-        <Words kind="note" ink="quiet">
+        <Text>{text}</Text>
+        <Text kind="note" ink="quiet">
           {t(`sorted.where.${where.kind}`, { name: "name" in where ? where.name : "" })}
-        </Words>
+        </Text>
       </View>
       {!isHeld && (
         <View style={styles.actions}>
           <Button
             small
-            glyph="arrow-undo-outline"
+            icon="arrow-undo-outline"
             label={t("sorted.bringBack")}
             about={text}
             onAct={() => focus.after([id], app.sparks.bringBack(id))}

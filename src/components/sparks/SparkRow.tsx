@@ -14,7 +14,7 @@ import { SwipeRow } from "../platform/SwipeRow";
 import { useSurfaces } from "../surfaces";
 import { Tap } from "../Tap";
 import { shielded } from "../TapShield";
-import { Words } from "../Words";
+import { Text } from "../Text";
 import type { RowFocus } from "./row-focus";
 
 type Props = { spark: Spark; focus: RowFocus; onRoute(sparks: Spark[]): void };
@@ -28,7 +28,7 @@ export const SparkRow = memo(function SparkRow({ spark, focus, onRoute }: Props)
 
   const route = {
     label: t("sparks.addToRoutine"),
-    glyph: "list-outline",
+    icon: "list-outline",
     run: () => onRoute([spark]),
   } as const;
   const letGo = () => focus.after([id], app.sparks.letGo([id]));
@@ -37,7 +37,7 @@ export const SparkRow = memo(function SparkRow({ spark, focus, onRoute }: Props)
   return (
     <SwipeRow
       toRight={route}
-      toLeft={{ label: t("sparks.letGo"), glyph: "leaf-outline", run: () => shielded(letGo) }}
+      toLeft={{ label: t("sparks.letGo"), icon: "leaf-outline", run: () => shielded(letGo) }}
     >
       <View testID="spark-row" style={surfaces.card}>
         <Tap
@@ -46,13 +46,13 @@ export const SparkRow = memo(function SparkRow({ spark, focus, onRoute }: Props)
           onPress={() => app.rewording.begin(spark)}
           style={styles.text}
         >
-          <Words>{text}</Words>
+          <Text>{text}</Text>
         </Tap>
         <View style={styles.actions}>
-          <Button small glyph={route.glyph} label={route.label} about={text} onPress={route.run} />
+          <Button small icon={route.icon} label={route.label} about={text} onPress={route.run} />
           <Button
             small
-            glyph="flag-outline"
+            icon="flag-outline"
             label={t("sparks.makeOneThing")}
             about={text}
             onAct={pick}
@@ -60,7 +60,7 @@ export const SparkRow = memo(function SparkRow({ spark, focus, onRoute }: Props)
           <Button
             small
             look="quiet"
-            glyph="leaf-outline"
+            icon="leaf-outline"
             label={t("sparks.letGo")}
             about={text}
             onAct={letGo}

@@ -9,7 +9,7 @@ import { corner, gap, themed } from "@/theme";
 import { RoundButton } from "../Button";
 import { Empty } from "../Empty";
 import { Input } from "../forms/Input";
-import { Glyph, type GlyphName } from "../Glyph";
+import { Icon, type IconName } from "../Icon";
 import { List } from "../List";
 import { NO_ROW, type RowFocus } from "./row-focus";
 
@@ -39,14 +39,14 @@ type ListProps = {
   sparks: Spark[];
   focus: RowFocus;
   renderRow(spark: Spark): ReactElement;
-  empty: { glyph: GlyphName; title: string };
+  empty: { icon: IconName; title: string };
 };
 
 /** Each query starts a list of its own, at the top and with only its first screenful to draw. */
 export function FoundSparks({ query, sparks, focus, renderRow, empty }: ListProps) {
   const t = useT();
   const none = query.trim()
-    ? ({ glyph: "search-outline", title: t("sparks.noMatch") } as const)
+    ? ({ icon: "search-outline", title: t("sparks.noMatch") } as const)
     : empty;
   return (
     <List
@@ -65,7 +65,7 @@ export function SparkSearch({ search, children }: { search: Search; children?: R
   return (
     <View style={styles.line}>
       <View style={styles.box}>
-        <Glyph name="search-outline" size={18} ink="quiet" />
+        <Icon name="search-outline" size={18} ink="quiet" />
         <Input
           role="searchbox"
           label={t("sparks.search")}
@@ -81,7 +81,7 @@ export function SparkSearch({ search, children }: { search: Search; children?: R
         {query !== "" && (
           <RoundButton
             look="quiet"
-            glyph="close-circle"
+            icon="close-circle"
             label={t("sparks.clearSearch")}
             onPress={() => setQuery("")}
           />

@@ -1,4 +1,4 @@
-import { StyleSheet, Text, type TextProps } from "react-native";
+import { StyleSheet, Text as NativeText, type TextProps } from "react-native";
 
 import { lettering, usePalette, type Palette } from "@/theme";
 
@@ -9,13 +9,13 @@ type Props = TextProps & {
   level?: 1 | 2;
 };
 
-export function Words({ kind = "body", ink = "ink", level, style, ...rest }: Props) {
+export function Text({ kind = "body", ink = "ink", level, style, ...rest }: Props) {
   const palette = usePalette();
   const heading = level && ({ role: "heading", "aria-level": level } as const);
   // Large type grows by less, as the system's own titles do.
   const mostGrowth = kind === "title" || kind === "lead" ? 1.5 : undefined;
   return (
-    <Text
+    <NativeText
       maxFontSizeMultiplier={mostGrowth}
       {...heading}
       {...rest}

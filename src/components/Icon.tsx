@@ -5,20 +5,20 @@ import { StyleSheet, Text } from "react-native";
 
 import { usePalette, type Palette } from "@/theme";
 
-export type GlyphName = keyof typeof Ionicons.glyphMap;
+export type IconName = keyof typeof Ionicons.glyphMap;
 
 const HasFont = createContext(false);
 
 /** Loads the icon font once. The library's own component does so for each icon, which slows lists. */
-export function GlyphFont({ children }: { children: ReactNode }) {
+export function IconFont({ children }: { children: ReactNode }) {
   const [isLoaded] = useFonts(Ionicons.font);
   return <HasFont value={isLoaded}>{children}</HasFont>;
 }
 
-type Props = { name: GlyphName; size?: number; ink?: keyof Palette };
+type Props = { name: IconName; size?: number; ink?: keyof Palette };
 
 /** Decoration only. Its box has its size before the font arrives, so nothing shifts. */
-export function Glyph({ name, size = 22, ink = "accent" }: Props) {
+export function Icon({ name, size = 22, ink = "accent" }: Props) {
   const color = usePalette()[ink];
   const hasFont = useContext(HasFont);
   return (
@@ -26,7 +26,7 @@ export function Glyph({ name, size = 22, ink = "accent" }: Props) {
       aria-hidden
       selectable={false}
       allowFontScaling={false}
-      style={[styles.glyph, { color, fontSize: size, lineHeight: size, width: size, height: size }]}
+      style={[styles.icon, { color, fontSize: size, lineHeight: size, width: size, height: size }]}
     >
       {hasFont && String.fromCodePoint(Number(Ionicons.glyphMap[name]))}
     </Text>
@@ -34,5 +34,5 @@ export function Glyph({ name, size = 22, ink = "accent" }: Props) {
 }
 
 const styles = StyleSheet.create({
-  glyph: { fontFamily: Ionicons.getFontFamily(), flexShrink: 0, includeFontPadding: false },
+  icon: { fontFamily: Ionicons.getFontFamily(), flexShrink: 0, includeFontPadding: false },
 });

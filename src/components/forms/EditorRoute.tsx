@@ -8,15 +8,15 @@ import { app } from "@/lib/store";
 import { Gone } from "../Empty";
 
 /** A new record has its id from the start, so saving twice makes one. */
-export type EditedProps<T> = { id: string; record: T | undefined };
+export type EditorProps<T> = { id: string; record: T | undefined };
 
 type Props<N extends "routines" | "meds" | "keepers"> = {
   table: N;
-  editor: ComponentType<EditedProps<Rows[N]>>;
+  editor: ComponentType<EditorProps<Rows[N]>>;
 };
 
 /** Opens an editor on the record that the route names, as it was then, or on a new one. */
-export function Edited<N extends "routines" | "meds" | "keepers">({
+export function EditorRoute<N extends "routines" | "meds" | "keepers">({
   table,
   editor: Screen,
 }: Props<N>) {

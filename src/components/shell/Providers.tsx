@@ -6,19 +6,19 @@ import { TranslateContext } from "@/lib/store";
 import { i18n } from "@/lib/store/language";
 import { SchemeContext } from "@/theme";
 
-import { GlyphFont } from "../Glyph";
+import { IconFont } from "../Icon";
 import { PlatformRoot } from "../platform/PlatformRoot";
 
 /** Watches the language and colour scheme once. A subscription in every row would slow lists. */
-export function Surroundings({ children }: { children: ReactNode }) {
+export function Providers({ children }: { children: ReactNode }) {
   const { t } = useTranslation(undefined, { i18n });
   const scheme = useColorScheme() === "dark" ? "dark" : "light";
   return (
     <SchemeContext value={scheme}>
       <TranslateContext value={t}>
-        <GlyphFont>
+        <IconFont>
           <PlatformRoot>{children}</PlatformRoot>
-        </GlyphFont>
+        </IconFont>
       </TranslateContext>
     </SchemeContext>
   );
