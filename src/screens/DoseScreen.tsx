@@ -12,10 +12,10 @@ import { BackBar, leaveFor } from "@/components/titles";
 import { canSnooze } from "@/lib/rules/dose-marks";
 import { doseNamedBy, findDose, isMarked, lastTakenAt, type DoseLink } from "@/lib/rules/doses";
 import { app, useFormats, useMoment, useT, useTables } from "@/lib/store";
-import type { Result } from "@/lib/store/ledger";
+import type { SaveResult } from "@/lib/store/ledger";
 import { gap } from "@/theme";
 
-async function thenLeave(change: Promise<Result>) {
+async function thenLeave(change: Promise<SaveResult>) {
   if ((await change).saved) leaveFor("/meds");
 }
 

@@ -3,7 +3,7 @@ import { createLocalCrashReports } from "@/lib/device/crash-reports";
 import type { ChosenFile } from "@/lib/device/files";
 import { createLocalReminders } from "@/lib/device/local-reminders";
 import type { Region } from "@/lib/device/region";
-import { REACH } from "@/lib/rules/reminder-plan";
+import { CAPABILITIES } from "@/lib/rules/reminder-plan";
 import { findSparks } from "@/lib/rules/sparks";
 import type { Backup } from "@/lib/storage/backup";
 import { createApp, type App } from "@/lib/store/app";
@@ -33,7 +33,7 @@ export class Phone {
     private readonly overrides: Partial<Device> = {},
   ) {
     this.disk = new FakeDisk(platform);
-    this.local = createLocalReminders(REACH[platform]);
+    this.local = createLocalReminders(CAPABILITIES[platform]);
   }
 
   /** Fills the disk as if this backup had just been imported. */

@@ -31,12 +31,12 @@ export class World {
     return this;
   }
 
-  /** Applies the rule's change. Gives what it told, or why it refused. */
+  /** Applies the rule's change. Gives its result, or why it refused. */
   run<T>(rule: Rule<T>) {
     const outcome = rule(this.data, this.context);
     if ("refused" in outcome) return outcome.refused;
     this.data = applyChange(this.data, outcome.change);
-    return outcome.told;
+    return outcome.result;
   }
 
   get rows() {

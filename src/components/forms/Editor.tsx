@@ -3,7 +3,7 @@ import { useEffect, useRef, useState, type ReactNode } from "react";
 import { Keyboard, ScrollView, View } from "react-native";
 
 import { useT } from "@/lib/store";
-import type { Result } from "@/lib/store/ledger";
+import type { SaveResult } from "@/lib/store/ledger";
 import { gap } from "@/theme";
 
 import { Button, RoundButton } from "../Button";
@@ -33,7 +33,7 @@ export function useEditor(home: Href, isDirty: boolean) {
   );
 
   /** Closes the editor once the change is saved. A failed save leaves it as it is. */
-  async function finish(saving: Promise<Result>, close = () => leaveFor(home)) {
+  async function finish(saving: Promise<SaveResult>, close = () => leaveFor(home)) {
     if (!(await saving).saved || isDone.current) return;
     isDone.current = true;
     Keyboard.dismiss();
@@ -105,7 +105,7 @@ type DeleteProps = {
   label: string;
   name: string;
   body: string;
-  remove: () => Promise<Result>;
+  remove: () => Promise<SaveResult>;
 };
 
 export function DeleteRow({ editing, label, name, body, remove }: DeleteProps) {

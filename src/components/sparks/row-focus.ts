@@ -1,7 +1,7 @@
 import { useEffect, useState } from "react";
 import type { View } from "react-native";
 
-import type { Result } from "@/lib/store/ledger";
+import type { SaveResult } from "@/lib/store/ledger";
 
 import { focusSoon } from "../platform/focus";
 
@@ -23,7 +23,7 @@ function createRowFocus() {
     },
 
     /** Once these rows have left the list, focus moves to the next one, or else the one before. */
-    async after<R extends Result>(leaving: readonly string[], change: Promise<R>) {
+    async after<R extends SaveResult>(leaving: readonly string[], change: Promise<R>) {
       const gone = new Set(leaving);
       const first = rows.findIndex(({ id }) => gone.has(id));
       const next = rows.find(({ id }, index) => index > first && !gone.has(id)) ?? rows[first - 1];

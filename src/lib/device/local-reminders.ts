@@ -1,17 +1,17 @@
-import { REACH, type Reach } from "../rules/reminder-plan";
+import { CAPABILITIES, type Capabilities } from "../rules/reminder-plan";
 import type { Access, NoticeOptions, ReminderListener, Reminders } from "./reminders";
 
 type Item = NoticeOptions & { id: string; fireAt: number };
 
 /** Reminders held in memory. Tests fire them, and so does the browser version. */
-export function createLocalReminders(reach: Reach = REACH.web) {
+export function createLocalReminders(capabilities: Capabilities = CAPABILITIES.web) {
   const scheduled = new Map<string, Item>();
   const shown = new Map<string, Item>();
   const access: Access = { permission: "granted", blockedChannels: [], exactAlarms: true };
   let listener: ReminderListener | undefined;
 
   const reminders: Reminders = {
-    reach,
+    capabilities,
     async schedule(id, fireAt, options) {
       if (access.permission !== "granted") return "denied";
       scheduled.set(id, { ...options, id, fireAt });

@@ -1,4 +1,4 @@
-import type { Reach } from "../rules/reminder-plan";
+import type { Capabilities } from "../rules/reminder-plan";
 
 export type Channel = "meds" | "keepers";
 
@@ -32,7 +32,7 @@ export type ReminderListener = {
 };
 
 export type Reminders = {
-  reach: Reach;
+  capabilities: Capabilities;
   schedule(
     id: string,
     fireAt: number,

@@ -15,7 +15,7 @@ import { Platform } from "react-native";
 
 import { PALETTES } from "@/theme";
 
-import { REACH } from "../rules/reminder-plan";
+import { CAPABILITIES } from "../rules/reminder-plan";
 import type { Channel, NoticeOptions, Reminders } from "./reminders";
 
 const CHANNELS: Channel[] = ["meds", "keepers"];
@@ -84,7 +84,7 @@ export function createSystemReminders(): Reminders {
   let launchWasRead = false;
 
   return {
-    reach: isAndroid ? REACH.android : REACH.ios,
+    capabilities: isAndroid ? CAPABILITIES.android : CAPABILITIES.ios,
 
     async schedule(id, fireAt, options) {
       if ((await permission()).permission !== "granted") return "denied";

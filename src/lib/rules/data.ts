@@ -72,12 +72,12 @@ export type Refusal =
   /** The record is gone, or the action was already done: a second tap, a stale screen. */
   "nothingToDo" | "blank" | "tooLong" | "routineFull" | "stepTooLong";
 
-/** `told` is what the user should hear about the change. */
-export type Outcome<T = undefined> = { change: Change; told: T } | { refused: Refusal };
+/** `result` is what the user should hear about the change. */
+export type Outcome<T = undefined> = { change: Change; result: T } | { refused: Refusal };
 export type Rule<T = undefined> = (data: Data, context: Context) => Outcome<T>;
 
 export const refuse = (refused: Refusal) => ({ refused });
-export const accept = (change: Change) => ({ change, told: undefined });
+export const accept = (change: Change) => ({ change, result: undefined });
 
 type AnyRow = Rows[TableName];
 const putsOf = (change: Change, name: TableName): readonly AnyRow[] => change.put?.[name] ?? [];

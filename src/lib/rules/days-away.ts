@@ -10,7 +10,7 @@ export const isWelcomedBack = (settings: Settings, { today, zone }: Today) =>
   daysBetween(dayAt(Date.parse(settings.lastOpenedAt), zone), today) >= DAYS_AWAY;
 
 /** The only thing that days away change. No other record is touched. */
-export const noteInFront = ({ settings }: Data, moment: Moment): Outcome =>
+export const recordOpen = ({ settings }: Data, moment: Moment): Outcome =>
   accept({
     settings: {
       lastOpenedAt: isoOf(moment.now),

@@ -1,7 +1,7 @@
 import { DAY, daysAround, HOUR, isDay, isTime, MINUTE, shiftDay, weekdayOf } from "./calendar";
 import type { Data, Moment, Today } from "./data";
 import type { DoseLog, Med } from "./records";
-import { allRows, remembered, rowById, rowsSince, type Table } from "./table";
+import { allRows, memoize, rowById, rowsSince, type Table } from "./table";
 import { dayAt, instantOf, timeAt } from "./zone";
 
 /** A dose is a med, a local date and a time, whatever the time zone. */
@@ -36,7 +36,7 @@ export const usualTimesOn = (med: Pick<Med, "scheduleType" | "weekdays" | "times
 export const timesOn = (med: Med, day: string) =>
   med.editedDay?.date === day ? med.editedDay.times : usualTimesOn(med, day);
 
-const logIndexes = remembered((_: Table<DoseLog>) => new Map<string, Map<string, DoseLog>>());
+const logIndexes = memoize((_: Table<DoseLog>) => new Map<string, Map<string, DoseLog>>());
 
 function logsSince(table: Table<DoseLog>, day: string) {
   const known = logIndexes(table);

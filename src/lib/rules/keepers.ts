@@ -2,7 +2,7 @@ import { afterInterval, daysBetween, isoOf } from "./calendar";
 import { accept, refuse, type Context, type Data, type Outcome, type Today } from "./data";
 import type { KeeperForm } from "./forms";
 import type { Keeper, KeeperLog } from "./records";
-import { allRows, remembered, rowById, type Page, type Table } from "./table";
+import { allRows, memoize, rowById, type Page, type Table } from "./table";
 import { oneLine } from "./text";
 import { dayAt } from "./zone";
 
@@ -11,7 +11,7 @@ const DUE_SOON_DAYS = 3;
 export type KeeperStage = "ready" | "soon" | "later" | "doneToday";
 export type DatedKeeper = { keeper: Keeper; due: string; stage: KeeperStage };
 
-const dueDatesByZone = remembered((_: Keeper) => new Map<string, string>());
+const dueDatesByZone = memoize((_: Keeper) => new Map<string, string>());
 
 export function dueDate(keeper: Keeper, zone: string): string {
   const known = dueDatesByZone(keeper);
@@ -40,9 +40,7 @@ export function keepersInOrder(table: Table<Keeper>, day: Today): DatedKeeper[] 
 export const dueKeepers = (table: Table<Keeper>, day: Today) =>
   keepersInOrder(table, day).filter(({ due }) => due <= day.today);
 
-const keeperIdsOn = remembered(
-  (page: Page<KeeperLog>) => new Set(page.map((log) => log?.keeperId)),
-);
+const keeperIdsOn = memoize((page: Page<KeeperLog>) => new Set(page.map((log) => log?.keeperId)));
 
 /** Latest first. */
 export const completionsOf = (table: Table<KeeperLog>, keeperId: string): KeeperLog[] =>
@@ -69,6 +67,6 @@ export function markKeeperDone(data: Data, id: string, { today, newId }: Context
   const keeperLogs = logged ? [] : [{ id: newId(), keeperId: id, doneAt: today }];
   return {
     change: { put: { keepers: [{ ...keeper, lastDoneAt: today }], keeperLogs } },
-    told: keeper,
+    result: keeper,
   };
 }

@@ -1,7 +1,7 @@
 import { keeperOf, routineOf, sparksOf } from "@/testing/sample";
 import { World } from "@/testing/world";
 
-import { isWelcomedBack, noteInFront } from "./days-away";
+import { isWelcomedBack, recordOpen } from "./days-away";
 import * as picks from "./one-thing";
 import { deleteRoutine } from "./routines";
 import { bringBack, findSparks } from "./sparks";
@@ -129,14 +129,14 @@ describe("the welcome-back line", () => {
     ["2027-01-06 08:00", "2026-12-01 08:00", false],
   ])("from %s to %s counts calendar days: %s", (left, back, expected) => {
     const world = new World({}, left).goTo(back);
-    world.run(noteInFront);
+    world.run(recordOpen);
     expect(isShown(world)).toBe(expected);
   });
 
   test("stays through later opens until something is picked or the day ends", () => {
     const world = new World().goTo("2027-02-01 08:00");
-    world.run(noteInFront);
-    world.goTo("2027-02-01 23:00").run(noteInFront);
+    world.run(recordOpen);
+    world.goTo("2027-02-01 23:00").run(recordOpen);
     expect(isShown(world)).toBe(true);
     expect(isShown(world.goTo("2027-02-02 00:00"))).toBe(false);
     pick(world.goTo("2027-02-01 23:30"), LAUNDRY);

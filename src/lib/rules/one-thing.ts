@@ -102,7 +102,7 @@ export function pickOneThing(data: Data, source: Source, context: Context): Outc
     status: "picked",
     startedAt: null,
   };
-  return { change: setToday(data, choice, source.type === "spark", context), told: title };
+  return { change: setToday(data, choice, source.type === "spark", context), result: title };
 }
 
 export function carryOver(data: Data, context: Context): Outcome {

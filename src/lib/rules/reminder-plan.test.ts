@@ -3,15 +3,15 @@ import { at, World } from "@/testing/world";
 
 import { DAY } from "./calendar";
 import { markDose, snoozeDose } from "./dose-marks";
-import { planReminders, REACH } from "./reminder-plan";
+import { planReminders, CAPABILITIES } from "./reminder-plan";
 import { timeAt } from "./zone";
 
 const SIX_TIMES = ["08:00", "10:00", "12:00", "14:00", "16:00", "18:00"];
 const FIRST = { medId: "iron", date: "2027-01-06", time: "08:00" };
 
-const planOn = (world: World, platform: keyof typeof REACH) =>
-  planReminders(world.data, world.context, REACH[platform]);
-const ofKind = (world: World, platform: keyof typeof REACH, kind: string) =>
+const planOn = (world: World, platform: keyof typeof CAPABILITIES) =>
+  planReminders(world.data, world.context, CAPABILITIES[platform]);
+const ofKind = (world: World, platform: keyof typeof CAPABILITIES, kind: string) =>
   planOn(world, platform).schedule.filter((alert) => alert.kind === kind);
 const manyMeds = (count: number, times: string[]) =>
   numbered("Med", count).map((name) => medOf(name, times));

@@ -7,7 +7,7 @@ import { allRows } from "./table";
 import { instantOf, timeAt } from "./zone";
 
 /** What a platform's notifications can do. */
-export type Reach = {
+export type Capabilities = {
   /** How many may be pending at once. */
   budget: number;
   /** How many days ahead one-shot dose alerts go. */
@@ -18,11 +18,11 @@ export type Reach = {
   persistence: "ongoing" | "followUps" | "none";
 };
 
-export const REACH = {
+export const CAPABILITIES = {
   android: { budget: 400, daysAhead: 7, repeats: false, persistence: "ongoing" },
   ios: { budget: 64, daysAhead: 35, repeats: true, persistence: "followUps" },
   web: { budget: 400, daysAhead: 7, repeats: false, persistence: "none" },
-} as const satisfies Record<string, Reach>;
+} as const satisfies Record<string, Capabilities>;
 
 export type Alert = { id: string; at: number } & (
   | { kind: "dose" | "followUp"; dose: Dose }
@@ -114,7 +114,7 @@ function showable(ringing: Dose[][], keepers: Alert[], { now, today, zone }: Mom
 }
 
 /** What should be scheduled and showing, given the records, the time and the platform. */
-export function planReminders(data: Data, moment: Moment, reach: Reach): Plan {
+export function planReminders(data: Data, moment: Moment, capabilities: Capabilities): Plan {
   const { now, today, zone } = moment;
   const meds = allRows(data.meds).filter((med) => med.active);
   const awaited = meds.map((med) => awaitedDoses(data.doseLogs, med, moment));
@@ -127,15 +127,17 @@ export function planReminders(data: Data, moment: Moment, reach: Reach): Plan {
   const keepers = keeperAlerts(data, zone);
 
   // One more week than is scheduled, to find the first dose that is left out.
-  const days = daysAround(today, 0, reach.daysAhead + 7);
+  const days = daysAround(today, 0, capabilities.daysAhead + 7);
   const coming = byTime(meds.flatMap((med) => dosesOn(data.doseLogs, med, days, moment))).filter(
     (dose) => dose.at > now && !isMarked(dose.log),
   );
   const wanted = new Set(coming.map(doseKey));
 
   // One place is kept for the notice that cover ends.
-  const room = reach.budget - 1;
-  const possible = reach.repeats ? meds.flatMap((med) => repeatsOf(med, wanted, moment)) : [];
+  const room = capabilities.budget - 1;
+  const possible = capabilities.repeats
+    ? meds.flatMap((med) => repeatsOf(med, wanted, moment))
+    : [];
   const repeats = possible.length + snoozes.length <= room ? possible : [];
   const repeating = new Set(repeats.map(({ id }) => id));
   const oneShots = coming
@@ -144,9 +146,9 @@ export function planReminders(data: Data, moment: Moment, reach: Reach): Plan {
   const comingKeepers = keepers.filter(({ at }) => at > now);
 
   const weekEnd = now + 7 * DAY;
-  const horizon = instantOf(shiftDay(today, reach.daysAhead + 1), "00:00", zone);
+  const horizon = instantOf(shiftDay(today, capabilities.daysAhead + 1), "00:00", zone);
   const followed =
-    reach.persistence === "followUps" ? [...awaited.flat(), ...coming.slice(0, room)] : [];
+    capabilities.persistence === "followUps" ? [...awaited.flat(), ...coming.slice(0, room)] : [];
   const followUps = followed
     .map((dose) => followUpsOf(dose).filter(({ at }) => at > now))
     .filter((alerts) => alerts.length);
@@ -165,13 +167,15 @@ export function planReminders(data: Data, moment: Moment, reach: Reach): Plan {
 
   const ringing = awaited.map((doses) => doses.filter((dose) => !isSnoozing(dose, now)));
   const onScreen = showable(ringing, keepers, moment);
-  const staying = reach.persistence === "ongoing" ? onScreen.slice(0, MOST_SHOWING) : onScreen;
+  const staying =
+    capabilities.persistence === "ongoing" ? onScreen.slice(0, MOST_SHOWING) : onScreen;
   const otherIds = ringing
     .flat()
     .flatMap((dose) => [repeatIdOf(dose), ...followUpsOf(dose).map(({ id }) => id)]);
   return {
     schedule,
-    show: reach.persistence === "ongoing" ? staying.filter(({ kind }) => kind === "dose") : [],
+    show:
+      capabilities.persistence === "ongoing" ? staying.filter(({ kind }) => kind === "dose") : [],
     mayStay: new Set([...staying.map(({ id }) => id), ...otherIds]),
     shortOfAWeek: oneShots.some(({ id, at }) => at <= weekEnd && !scheduled.has(id)),
   };

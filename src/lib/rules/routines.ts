@@ -2,12 +2,12 @@ import { isoOf } from "./calendar";
 import { accept, refuse, type Context, type Data, type Outcome } from "./data";
 import type { RoutineForm } from "./forms";
 import type { RoutineRun, RoutineStep } from "./records";
-import { allRows, groupedBy, remembered, rowById, rowFilter, type Table } from "./table";
+import { allRows, groupedBy, memoize, rowById, rowFilter, type Table } from "./table";
 import { oneLine } from "./text";
 
 const NO_STEPS: readonly RoutineStep[] = [];
 
-const stepsByRoutine = remembered((table: Table<RoutineStep>) =>
+const stepsByRoutine = memoize((table: Table<RoutineStep>) =>
   groupedBy(
     [...allRows(table)].sort((a, b) => a.order - b.order),
     (step) => step.routineId,

@@ -57,7 +57,7 @@ export function routeSparks(data: Data, routing: Routing, context: Context): Out
   }));
   return {
     change: { put: { routines: [routine], routineSteps, sparks } },
-    told: {
+    result: {
       routine,
       added: routineSteps.map((step) => step.text),
       tooLong: waiting.length - fitting.length,

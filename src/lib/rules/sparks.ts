@@ -1,7 +1,7 @@
 import { accept, refuse, type Data, type Outcome } from "./data";
 import { LIMITS } from "./limits";
 import type { Spark } from "./records";
-import { joinAll, remembered, rowById, rowFilter, type Table } from "./table";
+import { joinAll, memoize, rowById, rowFilter, type Table } from "./table";
 import { oneLine, searchable, textFlaw } from "./text";
 
 export const sparkLists = {
@@ -11,7 +11,7 @@ export const sparkLists = {
 
 export type SparkList = keyof typeof sparkLists;
 
-const searchTexts = remembered((sparks: Spark[]) => sparks.map((spark) => searchable(spark.text)));
+const searchTexts = memoize((sparks: Spark[]) => sparks.map((spark) => searchable(spark.text)));
 
 /** Newest first by order of capture. Every word of the query must occur, in any case or accent. */
 export function findSparks(table: Table<Spark>, list: SparkList, query = ""): Spark[] {
@@ -39,7 +39,7 @@ export const backInInbox = ({ id, text, createdAt }: Spark): Spark => ({
 
 export function releaseSparks(data: Data, ids: readonly string[]): Outcome<Spark[]> {
   const sparks = sparksInInbox(data, ids).map((one) => ({ ...one, status: "released" as const }));
-  return sparks.length ? { change: { put: { sparks } }, told: sparks } : refuse("nothingToDo");
+  return sparks.length ? { change: { put: { sparks } }, result: sparks } : refuse("nothingToDo");
 }
 
 export function rewordSpark(data: Data, id: string, text: string): Outcome {
@@ -74,10 +74,10 @@ function settledSpark(data: Data, id: string) {
 export function bringBack(data: Data, id: string): Outcome<Spark> {
   const spark = settledSpark(data, id);
   if (!spark) return refuse("nothingToDo");
-  return { change: { put: { sparks: [backInInbox(spark)] } }, told: spark };
+  return { change: { put: { sparks: [backInInbox(spark)] } }, result: spark };
 }
 
 export function deleteSpark(data: Data, id: string): Outcome<Spark> {
   const spark = settledSpark(data, id);
-  return spark ? { change: { remove: { sparks: [id] } }, told: spark } : refuse("nothingToDo");
+  return spark ? { change: { remove: { sparks: [id] } }, result: spark } : refuse("nothingToDo");
 }

@@ -65,7 +65,7 @@ export function withRows<T extends Row>(
 }
 
 /** Computes once for each immutable value: a table, a page or a record. */
-export function remembered<K extends object, V>(compute: (key: K) => V): (key: K) => V {
+export function memoize<K extends object, V>(compute: (key: K) => V): (key: K) => V {
   const known = new WeakMap<K, V>();
   return (key) => {
     if (!known.has(key)) known.set(key, compute(key));
@@ -77,19 +77,17 @@ const rowsOn = <T>(page: Page<T>) => page.filter((row): row is T => row !== null
 
 export const joinAll = <T>(lists: readonly (readonly T[])[]): T[] => ([] as T[]).concat(...lists);
 
-export const allRows = remembered((table: Table<unknown>) => joinAll(table.pages.map(rowsOn))) as <
-  T,
->(
+export const allRows = memoize((table: Table<unknown>) => joinAll(table.pages.map(rowsOn))) as <T>(
   table: Table<T>,
 ) => readonly T[];
 
 /** A filter that looks again only at pages that changed. */
 export function rowFilter<T>(matches: (row: T) => boolean) {
-  const onPage = remembered((page: Page<T>) => rowsOn(page).filter(matches));
+  const onPage = memoize((page: Page<T>) => rowsOn(page).filter(matches));
   return {
     onPage,
-    rows: remembered((table: Table<T>): readonly T[] => joinAll(table.pages.map(onPage))),
-    count: remembered((table: Table<T>) =>
+    rows: memoize((table: Table<T>): readonly T[] => joinAll(table.pages.map(onPage))),
+    count: memoize((table: Table<T>) =>
       table.pages.reduce((sum, page) => sum + onPage(page).length, 0),
     ),
   };
@@ -97,7 +95,7 @@ export function rowFilter<T>(matches: (row: T) => boolean) {
 
 type Dated = { date: string };
 
-const latestDateOn = remembered((page: Page<Dated>) =>
+const latestDateOn = memoize((page: Page<Dated>) =>
   page.reduce((latest, row) => (row && row.date > latest ? row.date : latest), ""),
 );
 

@@ -14,7 +14,7 @@ export const DRAFT_KEY = `${KEY_PREFIX}draft`;
 export const PAGE_PREFIX = `${KEY_PREFIX}page:`;
 
 /** Runs jobs one after another. A failure reaches its own caller and stops no other job. */
-export function createLane() {
+export function createQueue() {
   let tail: Promise<unknown> = Promise.resolve();
   return <T>(job: () => Promise<T>): Promise<T> => {
     const result = tail.then(job);
@@ -28,11 +28,11 @@ export function createLane() {
  * flush it with any later one, so after a failed swap the old root is written before anything else.
  */
 export function createWriter(disk: Disk) {
-  const lane = createLane();
+  const queue = createQueue();
   let rootToRestore: string | null = null;
 
   const write = (job: () => Promise<void>) =>
-    lane(async () => {
+    queue(async () => {
       if (rootToRestore !== null) await disk.setItem(ROOT_KEY, rootToRestore);
       rootToRestore = null;
       await job();

@@ -21,7 +21,7 @@ export async function readDraft(disk: Disk): Promise<Draft> {
 }
 
 /** Returns a function that stores the latest draft. Calls made while a write waits share it. */
-export function draftKeeper(disk: Disk, { write }: Writer, latest: () => Draft) {
+export function createDraftWriter(disk: Disk, { write }: Writer, latest: () => Draft) {
   let waiting: Promise<void> | null = null;
   return () => {
     const mine: Promise<void> = (waiting ??= write(() => {

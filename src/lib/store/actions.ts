@@ -7,7 +7,7 @@ import { deleteMed, saveMed } from "../rules/meds";
 import * as picks from "../rules/one-thing";
 import { deleteRoutine, finishRun, saveRoutine, startFresh, tickStep } from "../rules/routines";
 import { t } from "./language";
-import type { Ledger, Result } from "./ledger";
+import type { Ledger, SaveResult } from "./ledger";
 import type { ReminderSync } from "./reminder-sync";
 
 const KEEPER_UNDO_MS = 5000;
@@ -48,7 +48,7 @@ export const routineActions = ({ act }: Ledger) => ({
 });
 
 /** The editor closes without waiting for the user's answer. */
-async function thenAsk(saving: Promise<Result>, reminds: boolean, reminders: ReminderSync) {
+async function thenAsk(saving: Promise<SaveResult>, reminds: boolean, reminders: ReminderSync) {
   const result = await saving;
   if (result.saved && reminds) void reminders.askPermission();
   return result;

@@ -5,7 +5,7 @@ import { sparkLists } from "../rules/sparks";
 import { rowById } from "../rules/table";
 import { stacked } from "../rules/text";
 import type { Writer } from "../storage/disk";
-import { draftKeeper, readDraft, type Draft, type Submission } from "../storage/draft";
+import { createDraftWriter, readDraft, type Draft, type Submission } from "../storage/draft";
 import type { Device } from "./device";
 import { t } from "./language";
 import type { Ledger } from "./ledger";
@@ -15,7 +15,7 @@ export function createCapture(device: Device, writer: Writer, ledger: Ledger) {
   const draft = createStore<Draft>(() => ({ text: "", submitted: [] }));
   /** Set when something outside the app asks for the field. Home takes it. */
   const wantsFocus = createStore(() => false);
-  const write = draftKeeper(device.disk, writer, draft.getState);
+  const write = createDraftWriter(device.disk, writer, draft.getState);
   let isRead = false;
   let isUnwritten = false;
   let draining: Promise<void> | null = null;

@@ -12,24 +12,24 @@ import {
   type Refusal,
   type Rule,
 } from "../rules/data";
-import { createLane, type Writer } from "../storage/disk";
+import { createQueue, type Writer } from "../storage/disk";
 import { NewerDataError } from "../storage/layout";
-import { createVault } from "../storage/vault";
+import { createDatabase } from "../storage/database";
 import type { Device } from "./device";
 import { t } from "./language";
 import type { Toast, Toasts } from "./toasts";
 
 type Phase = "loading" | "ready" | "inAnotherTab" | "unreadable" | "newer";
-export type Result<T = unknown> =
-  { saved: true; told: T } | { saved: false; why: Refusal | "saveFailed" };
+export type SaveResult<T = unknown> =
+  { saved: true; result: T } | { saved: false; why: Refusal | "saveFailed" };
 
 type UndoHooks = { before(): Promise<void>; after(undone: boolean): void };
 
-type Telling<T> = {
+type ActOptions<T> = {
   /** Shown with Undo. `total` is the tally of the changes gathered so far. */
-  undoable?: (told: T, total: number) => Toast;
+  undoable?: (result: T, total: number) => Toast;
   /** Changes with a tally gather under one toast and one Undo. */
-  tally?: (told: T) => number;
+  tally?: (result: T) => number;
   undoHooks?: UndoHooks;
   /** Said beneath "Couldn't save, try again". */
   failure?: string;
@@ -40,8 +40,8 @@ type UndoSlot = { inverse: Change; total: number; undo: () => Promise<unknown> }
 
 /** The one path for every write: run a rule on the latest data, save its change, then publish it. */
 export function createLedger(device: Device, writer: Writer, toasts: Toasts, zone: () => string) {
-  const vault = createVault(device.disk, writer);
-  const queue = createLane();
+  const database = createDatabase(device.disk, writer);
+  const queue = createQueue();
   const state = createStore(() => ({ phase: "loading" as Phase, data: emptyData(device.now()) }));
   const ready = new Promise<void>((resolve) =>
     state.subscribe(({ phase }) => phase === "ready" && resolve()),
@@ -60,7 +60,7 @@ export function createLedger(device: Device, writer: Writer, toasts: Toasts, zon
       if (state.getState().phase === "ready") return;
       try {
         await prepare();
-        state.setState({ phase: "ready", data: await vault.load(data()) });
+        state.setState({ phase: "ready", data: await database.load(data()) });
       } catch (error) {
         device.crashes.report("load", error);
         state.setState({ phase: error instanceof NewerDataError ? "newer" : "unreadable" });
@@ -70,7 +70,7 @@ export function createLedger(device: Device, writer: Writer, toasts: Toasts, zon
   async function save(next: () => Data | Promise<Data>) {
     try {
       const saved = await next();
-      await vault.save(saved);
+      await database.save(saved);
       state.setState({ phase: "ready", data: saved });
       return true;
     } catch (error) {
@@ -79,16 +79,16 @@ export function createLedger(device: Device, writer: Writer, toasts: Toasts, zon
     }
   }
 
-  const run = <T>(rule: Rule<T>, then?: (told: T, inverse: Change) => void) =>
+  const run = <T>(rule: Rule<T>, then?: (result: T, inverse: Change) => void) =>
     ready.then(() =>
-      queue(async (): Promise<Result<T>> => {
+      queue(async (): Promise<SaveResult<T>> => {
         const before = data();
         const outcome = rule(before, context());
         if ("refused" in outcome) return { saved: false, why: outcome.refused };
         if (!(await save(() => applyChange(before, outcome.change))))
           return { saved: false, why: "saveFailed" };
-        then?.(outcome.told, inverseOf(before, outcome.change));
-        return { saved: true, told: outcome.told };
+        then?.(outcome.result, inverseOf(before, outcome.change));
+        return { saved: true, result: outcome.result };
       }),
     );
 
@@ -119,19 +119,19 @@ export function createLedger(device: Device, writer: Writer, toasts: Toasts, zon
   }
 
   /** A change that the user made. It ends the last Undo, and is felt or said to have failed. */
-  async function act<T>(rule: Rule<T>, telling: Telling<T> = {}): Promise<Result<T>> {
-    const { undoable, tally } = telling;
-    const result = await run(rule, (told, inverse) => {
-      if (!undoable) return endUndo(telling.haptic);
+  async function act<T>(rule: Rule<T>, options: ActOptions<T> = {}): Promise<SaveResult<T>> {
+    const { undoable, tally } = options;
+    const outcome = await run(rule, (result, inverse) => {
+      if (!undoable) return endUndo(options.haptic);
       device.feedback.haptic("light");
       const gathers = tally && slot?.total && toasts.state.getState()?.undo === slot.undo;
-      if (!slot || !gathers) slot = openSlot(telling.undoHooks);
+      if (!slot || !gathers) slot = openSlot(options.undoHooks);
       slot.inverse = combine(inverse, slot.inverse);
-      slot.total += tally?.(told) ?? 0;
-      toasts.show({ ...undoable(told, slot.total), undo: slot.undo });
+      slot.total += tally?.(result) ?? 0;
+      toasts.show({ ...undoable(result, slot.total), undo: slot.undo });
     });
-    if (!result.saved && result.why === "saveFailed") sayNotSaved({ detail: telling.failure });
-    return result;
+    if (!outcome.saved && outcome.why === "saveFailed") sayNotSaved({ detail: options.failure });
+    return outcome;
   }
 
   /** Replaces every record in one change. It also serves when loading has failed. */
@@ -144,9 +144,9 @@ export function createLedger(device: Device, writer: Writer, toasts: Toasts, zon
     });
 
   /** The app's own bookkeeping: no haptic, no toast, and Undo stays. */
-  const note = <T>(rule: Rule<T>) => run(rule);
+  const commit = <T>(rule: Rule<T>) => run(rule);
 
-  return { state, ready, data, context, load, act, note, replace };
+  return { state, ready, data, context, load, act, commit, replace };
 }
 
 export type Ledger = ReturnType<typeof createLedger>;

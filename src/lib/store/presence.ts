@@ -3,7 +3,7 @@ import { shallow } from "zustand/vanilla/shallow";
 
 import { MINUTE } from "../rules/calendar";
 import { momentAt } from "../rules/data";
-import { noteInFront } from "../rules/days-away";
+import { recordOpen } from "../rules/days-away";
 import { catchUpDoses } from "../rules/dose-marks";
 import type { Device } from "./device";
 import { formatsFor, i18n, localeFor } from "./language";
@@ -42,8 +42,8 @@ export function createPresence(device: Device, ledger: Ledger) {
       () => {
         refresh();
         const { today } = moment.getState();
-        if (today !== notedDay) void ledger.note(noteInFront);
-        void ledger.note(catchUpDoses);
+        if (today !== notedDay) void ledger.commit(recordOpen);
+        void ledger.commit(catchUpDoses);
         tickEachMinute(today);
       },
       MINUTE - (device.now() % MINUTE),
@@ -57,13 +57,13 @@ export function createPresence(device: Device, ledger: Ledger) {
     enter() {
       refresh();
       tickEachMinute(moment.getState().today);
-      return ledger.note(noteInFront);
+      return ledger.commit(recordOpen);
     },
     leave() {
       if (timer === undefined) return;
       clearTimeout(timer);
       timer = undefined;
-      void ledger.note(noteInFront);
+      void ledger.commit(recordOpen);
     },
   };
 }

@@ -44,8 +44,8 @@ export function createReminderSync(
       ({ fireAt, repeat }) =>
         !repeat && fireAt <= context.now && context.now - fireAt < LATE_ALARM_MS,
     );
-    const budget = reminders.reach.budget - onTheirWay.length;
-    const plan = planReminders(data, context, { ...reminders.reach, budget });
+    const budget = reminders.capabilities.budget - onTheirWay.length;
+    const plan = planReminders(data, context, { ...reminders.capabilities, budget });
     status.setState({ shortOfAWeek: plan.shortOfAWeek });
 
     function optionsFor(alert: Alert): NoticeOptions {
@@ -94,10 +94,10 @@ export function createReminderSync(
       status.setState({ access });
       presence.refresh();
       isCatchingUp = true;
-      await ledger.note(catchUpDoses).finally(() => (isCatchingUp = false));
+      await ledger.commit(catchUpDoses).finally(() => (isCatchingUp = false));
       await applyPlan(access, failures);
       const notificationsGranted = access.permission === "granted";
-      await ledger.note(({ settings }) =>
+      await ledger.commit(({ settings }) =>
         settings.notificationsGranted === notificationsGranted
           ? refuse("nothingToDo")
           : accept({ settings: { notificationsGranted } }),

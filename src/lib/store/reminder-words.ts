@@ -1,13 +1,13 @@
 import type { NoticeOptions } from "../device/reminders";
 import type { Med } from "../rules/records";
 import type { Alert } from "../rules/reminder-plan";
-import { remembered } from "../rules/table";
+import { memoize } from "../rules/table";
 import { t, type Formats } from "./language";
 
 type Words = Omit<NoticeOptions, "exact" | "stamp">;
 
 /** What an alert says, and where a tap on it leads. Each phrase is translated once a locale. */
-export const reminderWords = remembered((formats: Formats) => {
+export const reminderWords = memoize((formats: Formats) => {
   const doseAction = t("notice.doseAction");
   const keeperBody = t("notice.keeper");
   const phrases: Record<string, string> = {};

@@ -43,7 +43,7 @@ export function createRewording(ledger: Ledger, toasts: Toasts) {
     /** The app may be killed in the background, so the words so far are saved and stay open. */
     keep() {
       const edit = state.getState();
-      if (edit) void ledger.note((data) => rewordSpark(data, edit.id, edit.text));
+      if (edit) void ledger.commit((data) => rewordSpark(data, edit.id, edit.text));
     },
   };
 }

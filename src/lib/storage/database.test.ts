@@ -123,7 +123,7 @@ async function attempt(
   void change(app);
   await settle();
   const { writes, isKilled } = phone.disk;
-  const told = snapshot(app);
+  const shown = snapshot(app);
   // On iOS this write would flush a failed one.
   phone.disk.reset();
   app.capture.type("typed afterwards");
@@ -131,7 +131,7 @@ async function attempt(
   dropTimers();
   const restarted = await phone.start();
   expect(restarted.ledger.state.getState().phase).toBe("ready");
-  return { phone, restarted, before, told, writes, isKilled, found: snapshot(restarted) };
+  return { phone, restarted, before, shown, writes, isKilled, found: snapshot(restarted) };
 }
 
 async function checkEveryWrite(platform: Platform, kind: Kind, isFresh = false) {
@@ -145,14 +145,14 @@ async function checkEveryWrite(platform: Platform, kind: Kind, isFresh = false) 
   ];
   for (let nth = 1; nth <= writes; nth++) {
     for (const fault of faults) {
-      const { found, told, isKilled } = await attempt(
+      const { found, shown, isKilled } = await attempt(
         platform,
         kind,
         (write) => fault(nth, write),
         isFresh,
       );
       expect([before, after]).toContainEqual(found);
-      if (!isKilled) expect(found).toEqual(told);
+      if (!isKilled) expect(found).toEqual(shown);
     }
   }
 }

@@ -3,7 +3,7 @@ import { PAGE_PREFIX, ROOT_KEY, type Disk, type Writer } from "./disk";
 import { DamagedDataError, layOut, liveKeys, readStored, type Stored } from "./layout";
 
 /** Loads and saves all records. A save is all or nothing; callers make one at a time. */
-export function createVault(disk: Disk, { write, swapRoot }: Writer) {
+export function createDatabase(disk: Disk, { write, swapRoot }: Writer) {
   let stored: Stored | null = null;
   let rootText: string | null = null;
   let unsavedBlank: Data | null = null;
