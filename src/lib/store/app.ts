@@ -4,10 +4,12 @@ import { accept } from "../rules/data";
 import { createWriter } from "../storage/disk";
 import { keeperActions, medActions, oneThingActions, routineActions } from "./actions";
 import { createCapture } from "./capture";
+import { createClock } from "./clock";
 import type { Device } from "./device";
 import { t } from "./language";
 import { createLedger } from "./ledger";
-import { createPresence } from "./presence";
+import { createLifecycle } from "./lifecycle";
+import { createLocale } from "./locale";
 import { createReminderSync } from "./reminder-sync";
 import { createRewording } from "./rewording";
 import { sparkActions } from "./spark-actions";
@@ -17,17 +19,13 @@ import { createToasts } from "./toasts";
 export function createApp(device: Device) {
   const writer = createWriter(device.disk);
   const toasts = createToasts(device.feedback);
-  // Asking the system for the zone is slow, so actions use the one that the screens have.
-  const ledger = createLedger(
-    device,
-    writer,
-    toasts,
-    (): string => presence.moment.getState().zone,
-  );
+  const clock = createClock(device);
+  const ledger = createLedger(device, writer, toasts, clock);
+  const locale = createLocale(device, ledger);
+  const lifecycle = createLifecycle(clock, ledger);
   const capture = createCapture(device, writer, ledger);
   const rewording = createRewording(ledger, toasts);
-  const presence = createPresence(device, ledger);
-  const reminders = createReminderSync(device, ledger, presence);
+  const reminders = createReminderSync(device, ledger, clock, locale);
   /** The route of a tapped notification, until the router takes it. */
   const tappedLink = createStore<string | null>(() => null);
   let soleWriter: Promise<void> | undefined;
@@ -48,7 +46,9 @@ export function createApp(device: Device) {
     async changed() {
       await load();
       // Unreadable data must not read as "no meds", so the alarms stay as they are.
-      if (ledger.state.getState().phase === "ready") await reminders.sync();
+      if (ledger.state.getState().phase !== "ready") return;
+      await lifecycle.wake();
+      await reminders.sync();
     },
   });
   const loaded = load();
@@ -59,7 +59,8 @@ export function createApp(device: Device) {
     ledger,
     toasts,
     capture,
-    presence,
+    clock,
+    locale,
     reminders,
     tappedLink,
     loaded,
@@ -78,7 +79,7 @@ export function createApp(device: Device) {
         toasts.show({ title: t("access.browserHelp") });
     },
 
-    /** On launch and on resume. Work in the background is not an open. */
+    /** On launch and on resume. */
     async enterFront() {
       const isColdStart = !hasBeenInFront;
       hasBeenInFront = true;
@@ -86,11 +87,12 @@ export function createApp(device: Device) {
         device.reminders
           .launchLink()
           .then(open, (error) => device.crashes.report("reminders", error));
-      await Promise.all([presence.enter(), reminders.sync({ rearm: isColdStart })]);
+      locale.refresh();
+      await Promise.all([lifecycle.enterFront(), reminders.sync({ rearm: isColdStart })]);
     },
 
     leaveFront() {
-      presence.leave();
+      lifecycle.leaveFront();
       rewording.keep();
       void capture.keepIfUnwritten();
     },

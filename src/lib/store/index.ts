@@ -29,15 +29,15 @@ export const useTables = <K extends keyof Data>(...names: K[]) =>
 export const usePhase = () => useStore(app.ledger.state, ({ phase }) => phase);
 
 /** Changes each minute. */
-export const useMoment = () => useStore(app.presence.moment);
+export const useMoment = () => useStore(app.clock.minute);
 
 /** Changes at midnight, and with the time zone. */
 export const useDay = () =>
   useStore(
-    app.presence.moment,
+    app.clock.minute,
     useShallow(({ today, zone }) => ({ today, zone })),
   );
 
 export const TranslateContext = createContext(t);
 export const useT = () => useContext(TranslateContext);
-export const useFormats = () => useStore(app.presence.formats);
+export const useFormats = () => useStore(app.locale.formats);

@@ -44,10 +44,10 @@ export const t = i18n.t;
 export const languageOf = (tag: string) =>
   (Object.keys(LANGUAGES) as Language[]).find((one) => tag.toLowerCase().split(/[-_]/)[0] === one);
 
-type Locale = { language: Language; tag: string; uses24Hours: boolean | null };
+type LocaleChoice = { language: Language; tag: string; uses24Hours: boolean | null };
 
 /** The chosen language or else the device's, with the device's way of writing dates in it. */
-export function localeFor(chosen: string, { languageTags, uses24Hours }: Region): Locale {
+export function localeFor(chosen: string, { languageTags, uses24Hours }: Region): LocaleChoice {
   const language = [chosen, ...languageTags].map(languageOf).find(Boolean) ?? "en";
   const regional = languageTags.find((tag) => languageOf(tag) === language);
   return { language, tag: language === "zh" ? "zh-Hans" : (regional ?? language), uses24Hours };
@@ -56,7 +56,7 @@ export function localeFor(chosen: string, { languageTags, uses24Hours }: Region)
 const A_SUNDAY = 2;
 
 /** Days and times are wall-clock values, so they are formatted in UTC whatever the zone. */
-export function formatsFor({ tag, uses24Hours }: Locale) {
+export function formatsFor({ tag, uses24Hours }: LocaleChoice) {
   const formatter = (options: Intl.DateTimeFormatOptions) => {
     let format: Intl.DateTimeFormat | undefined;
     return (day: string, time?: string) => {

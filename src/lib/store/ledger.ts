@@ -5,16 +5,16 @@ import {
   combine,
   emptyData,
   inverseOf,
-  momentAt,
   type Change,
   type Context,
   type Data,
   type Refusal,
   type Rule,
 } from "../rules/data";
+import { createDatabase } from "../storage/database";
 import { createQueue, type Writer } from "../storage/disk";
 import { NewerDataError } from "../storage/layout";
-import { createDatabase } from "../storage/database";
+import type { Clock } from "./clock";
 import type { Device } from "./device";
 import { t } from "./language";
 import type { Toast, Toasts } from "./toasts";
@@ -39,7 +39,7 @@ type ActOptions<T> = {
 type UndoSlot = { inverse: Change; total: number; undo: () => Promise<unknown> };
 
 /** The one path for every write: run a rule on the latest data, save its change, then publish it. */
-export function createLedger(device: Device, writer: Writer, toasts: Toasts, zone: () => string) {
+export function createLedger(device: Device, writer: Writer, toasts: Toasts, clock: Clock) {
   const database = createDatabase(device.disk, writer);
   const queue = createQueue();
   const state = createStore(() => ({ phase: "loading" as Phase, data: emptyData(device.now()) }));
@@ -49,10 +49,7 @@ export function createLedger(device: Device, writer: Writer, toasts: Toasts, zon
   let slot: UndoSlot | null = null;
 
   const data = () => state.getState().data;
-  const context = (): Context => ({
-    ...momentAt(device.now(), zone()),
-    newId: device.newId,
-  });
+  const context = (): Context => ({ ...clock.now(), newId: device.newId });
 
   /** `prepare` must succeed too before anything is written. */
   const load = (prepare: () => Promise<void>) =>

@@ -3,12 +3,12 @@ import { createStore } from "zustand/vanilla";
 import type { Access, NoticeOptions } from "../device/reminders";
 import { HOUR } from "../rules/calendar";
 import { accept, refuse } from "../rules/data";
-import { catchUpDoses } from "../rules/dose-marks";
 import { planReminders, type Alert } from "../rules/reminder-plan";
+import type { Clock } from "./clock";
 import type { Device } from "./device";
 import { t } from "./language";
 import type { Ledger } from "./ledger";
-import type { Presence } from "./presence";
+import type { Locale } from "./locale";
 import { reminderWords } from "./reminder-words";
 
 export type ReminderStatus = { access: Access | null; shortOfAWeek: boolean; failed: boolean };
@@ -20,7 +20,8 @@ const LATE_ALARM_MS = HOUR;
 export function createReminderSync(
   { reminders, crashes }: Device,
   ledger: Ledger,
-  presence: Presence,
+  clock: Clock,
+  locale: Locale,
 ) {
   const status = createStore<ReminderStatus>(() => ({
     access: null,
@@ -30,14 +31,14 @@ export function createReminderSync(
   let running: Promise<void> | null = null;
   let isStale = false;
   let mustRearm = false;
-  /** A run plans after it has caught up, so changes until then need no run of their own. */
-  let isCatchingUp = false;
 
   /** One reminder that fails must not stop the others. */
   async function applyPlan(access: Access, failures: unknown[]) {
     const attempt = <T>(step: Promise<T>) => step.catch((error) => void failures.push(error));
     await attempt(reminders.nameChannels({ meds: t("tabs.meds"), keepers: t("tabs.keepers") }));
     const [pending, showing] = await Promise.all([reminders.pending(), reminders.showing()]);
+    // What changed until here is in this plan, and needs no run of its own.
+    isStale = false;
     const data = ledger.data();
     const context = ledger.context();
     const onTheirWay = pending.filter(
@@ -50,7 +51,7 @@ export function createReminderSync(
 
     function optionsFor(alert: Alert): NoticeOptions {
       const options = {
-        ...reminderWords(presence.formats.getState())(alert),
+        ...reminderWords(locale.formats.getState())(alert),
         exact: access.exactAlarms,
       };
       // iOS holds a trigger as a wall-clock reading, so each is made again in a new zone.
@@ -92,9 +93,7 @@ export function createReminderSync(
     try {
       const access = await reminders.permissionStatus();
       status.setState({ access });
-      presence.refresh();
-      isCatchingUp = true;
-      await ledger.commit(catchUpDoses).finally(() => (isCatchingUp = false));
+      clock.refresh();
       await applyPlan(access, failures);
       const notificationsGranted = access.permission === "granted";
       await ledger.commit(({ settings }) =>
@@ -126,12 +125,11 @@ export function createReminderSync(
   }
 
   ledger.state.subscribe(({ data }, { data: before }) => {
-    if (isCatchingUp) return;
     const { meds, doseLogs, keepers } = before;
     if (data.meds !== meds || data.doseLogs !== doseLogs || data.keepers !== keepers) void sync();
   });
-  presence.formats.subscribe(() => void sync());
-  presence.moment.subscribe(({ today, zone }, before) => {
+  locale.formats.subscribe(() => void sync());
+  clock.minute.subscribe(({ today, zone }, before) => {
     if (today !== before.today || zone !== before.zone) void sync();
   });
 

@@ -9,13 +9,13 @@ import { t } from "./language";
 withFakeClock();
 
 const isWelcomed = (app: App) =>
-  isWelcomedBack(app.ledger.data().settings, app.presence.moment.getState());
+  isWelcomedBack(app.ledger.data().settings, app.clock.minute.getState());
 
 test("a first run has no welcome, and neither has an app left open for days", async () => {
   const app = await new Phone().open();
   expect(isWelcomed(app)).toBe(false);
   await jest.advanceTimersByTimeAsync(3 * DAY + HOUR);
-  expect([app.presence.moment.getState().today, isWelcomed(app)]).toEqual(["2027-01-09", false]);
+  expect([app.clock.minute.getState().today, isWelcomed(app)]).toEqual(["2027-01-09", false]);
 });
 
 test("reminder work in the background is not an open", async () => {
@@ -44,7 +44,7 @@ test("the language follows the device until one is chosen, and scheduled reminde
   phone.region = { ...phone.region, uses24Hours: true };
   await app.chooseLanguage("zh");
   await settle();
-  expect([body(), app.presence.formats.getState().longDay("2027-01-06")]).toEqual([
+  expect([body(), app.locale.formats.getState().longDay("2027-01-06")]).toEqual([
     "13:00 的药",
     "1月6日星期三",
   ]);
