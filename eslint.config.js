@@ -55,7 +55,12 @@ module.exports = defineConfig([
   },
   {
     files: ["src/{app,screens,components}/**"],
+    ignores: ["**/*.test.*"],
     rules: {
+      "no-restricted-imports": [
+        "error",
+        { name: "@/lib/store/running", message: "Screens see only actions and selectors." },
+      ],
       "no-restricted-syntax": [
         "error",
         {

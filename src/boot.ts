@@ -1,4 +1,4 @@
-import { launch } from "@/lib/store";
+import { launch } from "@/lib/store/running";
 import { systemDevice } from "@/lib/store/system-device";
 
 launch(systemDevice());

@@ -1,5 +1,5 @@
 import { takeSharedText } from "@/lib/device/shared-text";
-import { app } from "@/lib/store";
+import { actions } from "@/lib/store";
 
 /**
  * Text from a link or from another app waits in the capture field on Home. The link is read here
@@ -11,6 +11,6 @@ export function redirectSystemPath({ path }: { path: string }) {
     ? takeSharedText()
     : new URLSearchParams(query.join("?")).get("capture");
   if (text === null) return path;
-  app.capture.offer(text);
+  actions.capture.offer(text);
   return "/";
 }

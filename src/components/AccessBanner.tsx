@@ -1,8 +1,7 @@
 import { View } from "react-native";
-import { useStore } from "zustand";
 
 import type { Channel } from "@/lib/device/reminders";
-import { app, useT } from "@/lib/store";
+import { actions, useReminderStatus, useT } from "@/lib/store";
 import type { ReminderStatus } from "@/lib/store/reminder-sync";
 
 import { Button } from "./Button";
@@ -26,15 +25,17 @@ export function hindranceOf(
 export function RemedyButton({ hindrance }: { hindrance: Hindrance | undefined }) {
   const t = useT();
   if (hindrance === "undetermined")
-    return <Button look="soft" label={t("access.allow")} onPress={app.reminders.askPermission} />;
+    return (
+      <Button look="soft" label={t("access.allow")} onPress={actions.reminders.askPermission} />
+    );
   if (hindrance === "failed")
-    return <Button look="soft" label={t("common.tryAgain")} onAct={() => app.reminders.sync()} />;
+    return <Button look="soft" label={t("common.tryAgain")} onAct={actions.reminders.retry} />;
   const page = hindrance === "inexact" ? "exactAlarms" : "notifications";
   return (
     <Button
       look="soft"
       label={t("access.openSettings")}
-      onPress={() => app.openSystemSettings(page)}
+      onPress={() => actions.reminders.openSettings(page)}
     />
   );
 }
@@ -48,7 +49,7 @@ export function AccessBanner({
 }) {
   const t = useT();
   const surfaces = useSurfaces();
-  const hindrance = useStore(app.reminders.status, (status) => hindranceOf(status, [channel]));
+  const hindrance = useReminderStatus((status) => hindranceOf(status, [channel]));
   if (!hindrance || (!hasReminders && hindrance !== "denied")) return null;
   return (
     <View testID="access-banner" style={[surfaces.card, surfaces.warm, surfaces.padded]}>

@@ -1,9 +1,9 @@
 import { useEffect, useId } from "react";
 import { View } from "react-native";
 import Toast from "react-native-toast-message";
-import { create, useStore } from "zustand";
+import { create } from "zustand";
 
-import { app, useT } from "@/lib/store";
+import { actions, useT, useToast } from "@/lib/store";
 import { corner, gap, MOTION_MS, themed } from "@/theme";
 
 import { Icon } from "./Icon";
@@ -19,8 +19,7 @@ export function ToastHost({ errorsOnly = false }) {
   const styles = useStyles();
   const reduced = useReducedMotion();
   const isOnTop = useHosts((hosts) => hosts.at(-1) === id);
-  const hasToast =
-    useStore(app.toasts.state, (toast) => !!toast && (!errorsOnly || !!toast.isError)) && isOnTop;
+  const hasToast = useToast((toast) => !!toast && (!errorsOnly || !!toast.isError)) && isOnTop;
 
   useEffect(() => {
     useHosts.setState((hosts) => [...hosts, id], true);
@@ -53,9 +52,9 @@ const LOOKS = { current: () => <CurrentToast /> };
 function CurrentToast() {
   const t = useT();
   const styles = useStyles();
-  const toast = useStore(app.toasts.state);
+  const toast = useToast((current) => current);
   if (!toast) return null;
-  const { hold, hideLater } = app.toasts;
+  const { hold, hideLater } = actions.toasts;
   return (
     <View testID="toast" style={styles.toast}>
       {toast.isError && <Icon name="alert-circle-outline" ink="onToast" />}

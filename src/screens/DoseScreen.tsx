@@ -11,7 +11,7 @@ import { Text } from "@/components/Text";
 import { BackBar, leaveFor } from "@/components/titles";
 import { canSnooze } from "@/lib/rules/dose-marks";
 import { doseNamedBy, findDose, isMarked, lastTakenAt, type DoseLink } from "@/lib/rules/doses";
-import { app, useFormats, useMoment, useT, useTables } from "@/lib/store";
+import { actions, useFormats, useMoment, useT, useTables } from "@/lib/store";
 import type { SaveResult } from "@/lib/store/ledger";
 import { gap } from "@/theme";
 
@@ -27,7 +27,7 @@ export function DoseScreen({ link }: { link: DoseLink }) {
   const moment = useMoment();
   const data = useTables("meds", "doseLogs");
   // Settled once, so the screen never turns into another day's dose while it is open.
-  const [name] = useState(() => doseNamedBy(link, app.ledger.context()));
+  const [name] = useState(() => doseNamedBy(link, moment));
   const dose = name && findDose(data, name, moment);
   if (!dose) return <Gone backTo="/meds" />;
 
@@ -40,9 +40,9 @@ export function DoseScreen({ link }: { link: DoseLink }) {
       <Button
         look="soft"
         label={t(`dose.changeTo.${other}`)}
-        onAct={() => app.meds.correct(dose, other)}
+        onAct={() => actions.meds.correct(dose, other)}
       />
-      <Button label={t("dose.unmark")} onAct={() => app.meds.correct(dose, "pending")} />
+      <Button label={t("dose.unmark")} onAct={() => actions.meds.correct(dose, "pending")} />
     </>
   ) : (
     dose.date <= moment.today && (
@@ -51,21 +51,21 @@ export function DoseScreen({ link }: { link: DoseLink }) {
           look="solid"
           icon="checkmark"
           label={t("dose.taken")}
-          onAct={() => thenLeave(app.meds.mark(dose, "taken"))}
+          onAct={() => thenLeave(actions.meds.mark(dose, "taken"))}
           style={styles.main}
         />
         <View style={surfaces.buttons}>
           <Button
             look="soft"
             label={t("dose.skip")}
-            onAct={() => thenLeave(app.meds.mark(dose, "skipped"))}
+            onAct={() => thenLeave(actions.meds.mark(dose, "skipped"))}
             style={styles.half}
           />
           {canSnooze(data, dose, moment) && (
             <Button
               look="soft"
               label={t("dose.snooze")}
-              onAct={() => thenLeave(app.meds.snooze(dose))}
+              onAct={() => thenLeave(actions.meds.snooze(dose))}
               style={styles.half}
             />
           )}

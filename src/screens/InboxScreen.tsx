@@ -13,9 +13,9 @@ import { useSurfaces } from "@/components/surfaces";
 import { TickRow } from "@/components/TickRow";
 import { BackBar } from "@/components/titles";
 import type { Spark } from "@/lib/rules/records";
-import { app, useT } from "@/lib/store";
+import { actions, useT } from "@/lib/store";
 
-const saveEditOnLeaving = () => () => void app.rewording.save();
+const saveEditOnLeaving = () => () => void actions.rewording.save();
 
 export function InboxScreen() {
   const t = useT();
@@ -39,12 +39,12 @@ export function InboxScreen() {
 
   async function letSelectedGo() {
     const ids = selected.map(({ id }) => id);
-    if ((await focus.after(ids, app.sparks.letGo(ids))).saved) setSelection(null);
+    if ((await focus.after(ids, actions.sparks.letGo(ids))).saved) setSelection(null);
   }
 
   async function toggleSelecting() {
     if (selection) setSelection(null);
-    else if (await app.rewording.save()) setSelection(new Set());
+    else if (await actions.rewording.save()) setSelection(new Set());
   }
 
   const sortedLink = (

@@ -20,7 +20,7 @@ import { Text } from "@/components/Text";
 import { keeperForm, type KeeperFields, type KeeperForm } from "@/lib/rules/forms";
 import { LIMITS } from "@/lib/rules/limits";
 import type { Keeper } from "@/lib/rules/records";
-import { app, useDay, useT } from "@/lib/store";
+import { actions, useDay, useT } from "@/lib/store";
 
 const UNITS = ["day", "week", "month", "year"] as const;
 
@@ -91,7 +91,7 @@ export function KeeperEditorScreen({ id, record }: EditorProps<Keeper>) {
     <Editor
       editing={editing}
       title={t(record ? "keepers.edit" : "keepers.new")}
-      onSave={handleSubmit((form) => editing.finish(app.keepers.save(id, form)))}
+      onSave={handleSubmit((form) => editing.finish(actions.keepers.save(id, form)))}
     >
       <EditorScroll>
         <EditorSection>
@@ -128,7 +128,7 @@ export function KeeperEditorScreen({ id, record }: EditorProps<Keeper>) {
             label={t("keepers.delete")}
             name={record.title}
             body={t("keepers.deleteBody")}
-            remove={() => app.keepers.remove(id)}
+            remove={() => actions.keepers.remove(id)}
           />
         )}
       </EditorScroll>

@@ -13,7 +13,7 @@ import { BackBar, SectionTitle } from "@/components/titles";
 import { completionsOf, dated } from "@/lib/rules/keepers";
 import type { Keeper } from "@/lib/rules/records";
 import { rowById } from "@/lib/rules/table";
-import { app, useData, useDay, useFormats, useT } from "@/lib/store";
+import { actions, useData, useDay, useFormats, useT } from "@/lib/store";
 
 function Summary({ keeper }: { keeper: Keeper }) {
   const t = useT();
@@ -33,7 +33,11 @@ function Summary({ keeper }: { keeper: Keeper }) {
       </View>
       <Text ink="quiet">{[words.every, words.lastDone, reminder].filter(Boolean).join("\n")}</Text>
       {item.stage !== "doneToday" && (
-        <Button look="solid" label={t("common.done")} onAct={() => app.keepers.done(keeper.id)} />
+        <Button
+          look="solid"
+          label={t("common.done")}
+          onAct={() => actions.keepers.done(keeper.id)}
+        />
       )}
     </View>
   );

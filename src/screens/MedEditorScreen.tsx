@@ -15,7 +15,7 @@ import { DaysFields, TimesFields, USUAL_TIMES } from "@/components/meds/Schedule
 import { medForm, type MedForm } from "@/lib/rules/forms";
 import { LIMITS } from "@/lib/rules/limits";
 import type { Med } from "@/lib/rules/records";
-import { app, useT } from "@/lib/store";
+import { actions, useT } from "@/lib/store";
 
 const NEW_MED: MedForm = {
   name: "",
@@ -43,7 +43,7 @@ export function MedEditorScreen({ id, record }: EditorProps<Med>) {
     <Editor
       editing={editing}
       title={t(record ? "meds.edit" : "meds.new")}
-      onSave={handleSubmit((form) => editing.finish(app.meds.save(id, form)))}
+      onSave={handleSubmit((form) => editing.finish(actions.meds.save(id, form)))}
     >
       <EditorScroll>
         <EditorSection>
@@ -77,7 +77,7 @@ export function MedEditorScreen({ id, record }: EditorProps<Med>) {
             label={t("meds.delete")}
             name={record.name}
             body={t("meds.deleteBody")}
-            remove={() => app.meds.remove(id)}
+            remove={() => actions.meds.remove(id)}
           />
         )}
       </EditorScroll>

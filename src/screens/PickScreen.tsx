@@ -14,7 +14,7 @@ import type { Keeper, Routine, Spark } from "@/lib/rules/records";
 import { findSparks } from "@/lib/rules/sparks";
 import { allRows } from "@/lib/rules/table";
 import { textFlaw } from "@/lib/rules/text";
-import { app, useDay, useT, useTables } from "@/lib/store";
+import { actions, useDay, useT, useTables } from "@/lib/store";
 import { gap } from "@/theme";
 
 type Option = Routine | Keeper | Spark;
@@ -46,7 +46,7 @@ export function PickScreen() {
   const [text, setText] = useState("");
   const [hasTried, setTried] = useState(false);
   const editing = useEditor("/", text.trim() !== "");
-  const pick = (source: Source) => editing.finish(app.oneThing.pick(source));
+  const pick = (source: Source) => editing.finish(actions.oneThing.pick(source));
 
   function pickText(words: string) {
     setTried(true);

@@ -5,7 +5,7 @@ import { MessageFrame } from "@/components/Empty";
 import { LinkRow } from "@/components/LinkRow";
 import { DeleteAllRow, ImportRow } from "@/components/settings/DataControls";
 import { useSurfaces } from "@/components/surfaces";
-import { app, useT } from "@/lib/store";
+import { useT } from "@/lib/store";
 import { backupActions } from "@/lib/store/backup-actions";
 
 export function RecoveryScreen({ cause }: { cause: "unreadable" | "newer" | "inAnotherTab" }) {
@@ -14,21 +14,15 @@ export function RecoveryScreen({ cause }: { cause: "unreadable" | "newer" | "inA
   const words = { title: t(`recovery.${cause}.title`), body: t(`recovery.${cause}.body`) };
   if (cause === "inAnotherTab") return <MessageFrame icon="browsers-outline" {...words} />;
 
-  async function tryAgain() {
-    await app.load();
-    if (app.ledger.state.getState().phase !== "ready")
-      app.toasts.show({ title: t("recovery.stillFails"), isError: true });
-  }
-
   return (
     <MessageFrame icon="file-tray-full-outline" {...words}>
-      <Button look="solid" label={t("common.tryAgain")} onAct={tryAgain} />
+      <Button look="solid" label={t("common.tryAgain")} onAct={backupActions().loadAgain} />
       <View style={[surfaces.card, styles.ways]}>
         <LinkRow
           icon="share-outline"
           title={t("recovery.saveRaw")}
           under={t("recovery.saveRawHint")}
-          onPress={backupActions(app).saveRawData}
+          onPress={backupActions().saveRawData}
         />
         {cause === "unreadable" && (
           <>

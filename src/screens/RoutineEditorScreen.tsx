@@ -14,22 +14,22 @@ import { useSurfaces } from "@/components/surfaces";
 import { Text } from "@/components/Text";
 import { routineForm, type RoutineForm } from "@/lib/rules/forms";
 import { LIMITS } from "@/lib/rules/limits";
-import type { Routine } from "@/lib/rules/records";
+import type { Routine, RoutineStep } from "@/lib/rules/records";
 import { stepsOf } from "@/lib/rules/routines";
-import { app, useT } from "@/lib/store";
+import { actions, useData, useT } from "@/lib/store";
 
-const newStep = () => ({ id: app.device.newId(), text: "", isNew: true });
+const newStep = () => ({ id: actions.newId(), text: "", isNew: true });
 
-function valuesOf(routine: Routine | undefined): RoutineForm {
+function valuesOf(routine: Routine | undefined, steps: readonly RoutineStep[]): RoutineForm {
   if (!routine) return { name: "", steps: [newStep()] };
-  const steps = stepsOf(app.ledger.data().routineSteps, routine.id);
   return { name: routine.name, steps: steps.map(({ id, text }) => ({ id, text, isNew: false })) };
 }
 
 export function RoutineEditorScreen({ id, record }: EditorProps<Routine>) {
   const t = useT();
   const surfaces = useSurfaces();
-  const [defaultValues] = useState(() => valuesOf(record));
+  const steps = useData((data) => stepsOf(data.routineSteps, id));
+  const [defaultValues] = useState(() => valuesOf(record, steps));
   const { control, handleSubmit, setFocus } = useForm({
     defaultValues,
     resolver: valibotResolver(routineForm),
@@ -58,7 +58,7 @@ export function RoutineEditorScreen({ id, record }: EditorProps<Routine>) {
     <Editor
       editing={editing}
       title={t(record ? "routines.edit" : "routines.new")}
-      onSave={handleSubmit((form) => editing.finish(app.routines.save(id, form)))}
+      onSave={handleSubmit((form) => editing.finish(actions.routines.save(id, form)))}
     >
       <DragList
         rows={fields}
@@ -111,7 +111,7 @@ export function RoutineEditorScreen({ id, record }: EditorProps<Routine>) {
                 label={t("routines.delete")}
                 name={record.name}
                 body={t("routines.deleteBody")}
-                remove={() => app.routines.remove(id)}
+                remove={() => actions.routines.remove(id)}
               />
             )}
           </>

@@ -9,7 +9,7 @@ import { useSurfaces } from "@/components/surfaces";
 import { TickRow } from "@/components/TickRow";
 import { BackBar, leaveFor } from "@/components/titles";
 import { rowById } from "@/lib/rules/table";
-import { app, useData, useT } from "@/lib/store";
+import { actions, useData, useT } from "@/lib/store";
 import { gap } from "@/theme";
 
 export function RunScreen({ id }: { id: string }) {
@@ -20,7 +20,7 @@ export function RunScreen({ id }: { id: string }) {
   if (!routine) return <Gone backTo="/routines" />;
 
   async function finish() {
-    const result = await app.routines.finish(id);
+    const result = await actions.routines.finish(id);
     if (result.saved || result.why === "nothingToDo") leaveFor("/routines");
   }
 
@@ -37,7 +37,7 @@ export function RunScreen({ id }: { id: string }) {
       <Button
         label={t("routines.startFresh")}
         disabled={!run}
-        onAct={() => app.routines.startFresh(id)}
+        onAct={() => actions.routines.startFresh(id)}
       />
     </View>
   );
@@ -55,7 +55,7 @@ export function RunScreen({ id }: { id: string }) {
               testID="step-row"
               text={step.text}
               ticked={isTicked}
-              onPress={() => app.routines.tick(step.id, !isTicked)}
+              onPress={() => actions.routines.tick(step.id, !isTicked)}
               style={[surfaces.card, styles.step]}
             />
           );

@@ -1,6 +1,5 @@
 import Constants from "expo-constants";
 import { ScrollView, View } from "react-native";
-import { useStore } from "zustand";
 
 import { hindranceOf, RemedyButton } from "@/components/AccessBanner";
 import { LinkRow } from "@/components/LinkRow";
@@ -10,14 +9,14 @@ import { useSurfaces } from "@/components/surfaces";
 import { Text } from "@/components/Text";
 import { TickRow } from "@/components/TickRow";
 import { SectionTitle, TabTitle } from "@/components/titles";
-import { app, useData, useT } from "@/lib/store";
+import { actions, useData, useReminderStatus, useT } from "@/lib/store";
 import { backupActions } from "@/lib/store/backup-actions";
 import { languageOf, LANGUAGES } from "@/lib/store/language";
 
 function NotificationStatus() {
   const t = useT();
   const surfaces = useSurfaces();
-  const status = useStore(app.reminders.status);
+  const status = useReminderStatus((all) => all);
   const hindrance = hindranceOf(status, ["meds", "keepers"]);
   return (
     <View style={[surfaces.card, surfaces.padded]}>
@@ -44,7 +43,7 @@ function LanguageChoice() {
             role="radio"
             text={name}
             ticked={locale === chosen}
-            onPress={() => app.chooseLanguage(locale)}
+            onPress={() => actions.chooseLanguage(locale)}
             style={index > 0 && surfaces.ruled}
           />
         ),
@@ -72,7 +71,7 @@ export function SettingsScreen() {
             icon="share-outline"
             title={t("backup.export")}
             under={t("backup.exportHint")}
-            onPress={backupActions(app).exportBackup}
+            onPress={backupActions().exportBackup}
           />
           <ImportRow />
           <DeleteAllRow title={t("backup.deleteAll")} />

@@ -3,7 +3,7 @@ import { act, fireEvent, screen } from "expo-router/testing-library";
 import { clearSharedPayloads, getSharedPayloads } from "expo-sharing";
 
 import { redirectSystemPath } from "@/app/+native-intent";
-import { app } from "@/lib/store";
+import { app } from "@/lib/store/running";
 import { inboxOf, withFakeClock } from "@/testing/phone";
 import { numbered } from "@/testing/sample";
 import { moveApp, openApp, pass, phoneWith, press, pressEnter, type } from "@/testing/screens";

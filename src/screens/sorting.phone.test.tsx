@@ -2,7 +2,7 @@ import { fireEvent, screen } from "expo-router/testing-library";
 import { AccessibilityInfo } from "react-native";
 
 import { DAY } from "@/lib/rules/calendar";
-import { app } from "@/lib/store";
+import { app } from "@/lib/store/running";
 import { inboxOf, withFakeClock } from "@/testing/phone";
 import { numbered, routineOf, SAMPLE, sparksOf } from "@/testing/sample";
 import {

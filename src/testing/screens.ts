@@ -2,7 +2,7 @@ import { act, fireEvent, renderRouter, screen } from "expo-router/testing-librar
 import { AppState, Platform, type AppStateStatus } from "react-native";
 
 import type { Backup } from "@/lib/storage/backup";
-import { app, launch } from "@/lib/store";
+import { app, launch } from "@/lib/store/running";
 
 import { Phone, settle } from "./phone";
 import { rowsOf } from "./world";

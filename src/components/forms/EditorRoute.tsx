@@ -3,7 +3,7 @@ import { useState, type ComponentType } from "react";
 
 import type { Rows } from "@/lib/rules/data";
 import { rowById, type Table } from "@/lib/rules/table";
-import { app } from "@/lib/store";
+import { actions, useData } from "@/lib/store";
 
 import { Gone } from "../Empty";
 
@@ -21,9 +21,10 @@ export function EditorRoute<N extends "routines" | "meds" | "keepers">({
   editor: Screen,
 }: Props<N>) {
   const { id: named } = useLocalSearchParams<{ id?: string }>();
+  const rows = useData((data) => data[table] as Table<Rows[N]>);
   const [{ id, record }] = useState(() => ({
-    id: named ?? app.device.newId(),
-    record: rowById(app.ledger.data()[table] as Table<Rows[N]>, named),
+    id: named ?? actions.newId(),
+    record: rowById(rows, named),
   }));
   return named && !record ? <Gone backTo={`/${table}`} /> : <Screen id={id} record={record} />;
 }

@@ -3,7 +3,7 @@ import { View } from "react-native";
 
 import type { Flaw } from "@/lib/rules/records";
 import { lengthOf } from "@/lib/rules/text";
-import { app, useT } from "@/lib/store";
+import { actions, useT } from "@/lib/store";
 import { corner, gap, themed } from "@/theme";
 
 import { Text } from "../Text";
@@ -17,7 +17,7 @@ export function AlertLine({
   message: string;
   ink?: "danger" | "quiet";
 }) {
-  useEffect(() => app.device.feedback.announce(message), [message]);
+  useEffect(() => actions.announce(message), [message]);
   return (
     <Text role="alert" kind="label" ink={ink}>
       {message}

@@ -4,7 +4,7 @@ import { StyleSheet, View } from "react-native";
 
 import { dated, dueKeepers } from "@/lib/rules/keepers";
 import type { Keeper } from "@/lib/rules/records";
-import { app, useData, useDay, useT } from "@/lib/store";
+import { actions, useData, useDay, useT } from "@/lib/store";
 import { gap } from "@/theme";
 
 import { Button } from "../Button";
@@ -46,7 +46,7 @@ export const KeeperRow = memo(function KeeperRow({ keeper }: { keeper: Keeper })
             look="soft"
             label={t("common.done")}
             about={title}
-            onAct={() => app.keepers.done(id)}
+            onAct={() => actions.keepers.done(id)}
           />
         )}
       </View>

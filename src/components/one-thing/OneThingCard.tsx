@@ -4,7 +4,7 @@ import { View } from "react-native";
 import { carryOverOffer, pickOn } from "@/lib/rules/one-thing";
 import type { OneThing } from "@/lib/rules/records";
 import { rowById } from "@/lib/rules/table";
-import { app, useData, useDay, useT } from "@/lib/store";
+import { actions, useData, useDay, useT } from "@/lib/store";
 import { corner, gap, themed } from "@/theme";
 
 import { Button } from "../Button";
@@ -56,9 +56,9 @@ function NoPick({ offer }: { offer: OneThing | undefined }) {
               look="soft"
               label={t("oneThing.carryOver")}
               about={offer.title}
-              onAct={app.oneThing.carryOver}
+              onAct={actions.oneThing.carryOver}
             />
-            <Button look="quiet" label={t("oneThing.notNow")} onAct={app.oneThing.notNow} />
+            <Button look="quiet" label={t("oneThing.notNow")} onAct={actions.oneThing.notNow} />
           </View>
         </View>
       )}
@@ -78,8 +78,8 @@ function TodaysPick({ pick }: { pick: OneThing }) {
     routine && router.navigate({ pathname: "/routines/[id]", params: { id: routine.id } });
 
   async function advance() {
-    if (status === "started") await app.oneThing.finish(id);
-    else if ((await app.oneThing.start(id)).saved) openRun();
+    if (status === "started") await actions.oneThing.finish(id);
+    else if ((await actions.oneThing.start(id)).saved) openRun();
   }
 
   return (
@@ -125,7 +125,7 @@ function TodaysPick({ pick }: { pick: OneThing }) {
           small
           look="quiet"
           label={t("oneThing.clear")}
-          onAct={() => app.oneThing.clear(id)}
+          onAct={() => actions.oneThing.clear(id)}
         />
       </View>
     </View>

@@ -1,6 +1,6 @@
 import { useState } from "react";
 
-import { app, useT } from "@/lib/store";
+import { useT } from "@/lib/store";
 import { backupActions, type Backup } from "@/lib/store/backup-actions";
 
 import { LinkRow } from "../LinkRow";
@@ -14,7 +14,7 @@ export function ImportRow() {
   const t = useT();
   const surfaces = useSurfaces();
   const [backup, setBackup] = useState<Backup | null>(null);
-  const { chooseBackup, importBackup } = backupActions(app);
+  const { chooseBackup, importBackup } = backupActions();
   return (
     <>
       <LinkRow
@@ -59,7 +59,7 @@ export function DeleteAllRow({ title }: { title: string }) {
           title={t("backup.deleteTitle")}
           body={t("backup.deleteBody")}
           confirm={t("backup.deleteConfirm")}
-          onConfirm={backupActions(app).deleteEverything}
+          onConfirm={backupActions().deleteEverything}
           onClose={() => setAsking(false)}
         />
       )}

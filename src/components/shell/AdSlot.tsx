@@ -2,7 +2,7 @@ import { useEffect, useState } from "react";
 import { View } from "react-native";
 
 import type { Ad } from "@/lib/device/ads";
-import { app, useT } from "@/lib/store";
+import { actions, useT } from "@/lib/store";
 import { corner, gap, themed } from "@/theme";
 
 import { Text } from "../Text";
@@ -18,7 +18,7 @@ export function useAd(): Ad | null {
   useEffect(() => {
     let wasOnline: boolean | undefined;
     let callOff = () => {};
-    const stopWatching = app.device.watchConnection((online) => {
+    const stopWatching = actions.shell.watchConnection((online) => {
       if (online === wasOnline) return;
       wasOnline = online;
       callOff();
@@ -29,7 +29,7 @@ export function useAd(): Ad | null {
         isWanted = false;
         clearTimeout(timer);
       };
-      app.device.ads.request().then(
+      actions.shell.requestAd().then(
         (found) => isWanted && (callOff = whenUntouched(() => setAd(found))),
         () => undefined,
       );

@@ -3,7 +3,7 @@ import { StatusBar } from "expo-status-bar";
 import { useEffect, type ReactNode } from "react";
 import { AppState, View } from "react-native";
 
-import { app } from "@/lib/store";
+import { actions } from "@/lib/store";
 import { usePalette, useScheme } from "@/theme";
 
 import { watchReducedMotion } from "../motion";
@@ -12,7 +12,7 @@ import { TapShield } from "../TapShield";
 import { TOUCH_WATCH } from "./touches";
 
 function watchAppState() {
-  const { enterFront, leaveFront } = app;
+  const { enterFront, leaveFront } = actions.shell;
   if (AppState.currentState !== "background") void enterFront();
   const subscription = AppState.addEventListener("change", (state) => {
     if (state === "active") void enterFront();

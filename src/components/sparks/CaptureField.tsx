@@ -1,10 +1,9 @@
 import { useIsFocused } from "expo-router";
 import { useEffect, useRef, useState } from "react";
 import { useWindowDimensions, View, type TextInput } from "react-native";
-import { useStore } from "zustand";
 
 import { newSinceEnter, type LastEnter } from "@/lib/rules/keyboard-echo";
-import { app, useT } from "@/lib/store";
+import { actions, captureText, useCaptureText, useCaptureWantsFocus, useT } from "@/lib/store";
 import { gap, lettering, themed } from "@/theme";
 
 import { RoundButton } from "../Button";
@@ -17,9 +16,9 @@ const MOST_LINES = 4;
 export function CaptureField() {
   const t = useT();
   const styles = useStyles();
-  const { capture, device } = app;
-  const text = useStore(capture.draft, (draft) => draft.text);
-  const wantsFocus = useStore(capture.wantsFocus);
+  const { capture } = actions;
+  const text = useCaptureText();
+  const wantsFocus = useCaptureWantsFocus();
   const isInView = useIsFocused();
   const { fontScale } = useWindowDimensions();
   const input = useRef<TextInput>(null);
@@ -30,16 +29,14 @@ export function CaptureField() {
 
   useEffect(() => {
     if (!wantsFocus || !isInView) return;
-    capture.wantsFocus.setState(false);
+    actions.shell.tookFocus();
     input.current?.focus();
-  }, [capture, wantsFocus, isInView]);
-
-  const currentText = () => capture.draft.getState().text;
+  }, [wantsFocus, isInView]);
 
   function whatIsNew(reported: string, isEnter: boolean) {
     // Words that a failed save or an Undo has put back are no echo.
-    const last = lastEnter.current?.since === currentText() ? lastEnter.current : null;
-    return newSinceEnter({ text: reported, at: device.now(), isEnter }, last, CLEARS_LATE);
+    const last = lastEnter.current?.since === captureText() ? lastEnter.current : null;
+    return newSinceEnter({ text: reported, at: Date.now(), isEnter }, last, CLEARS_LATE);
   }
 
   function change(reported: string) {
@@ -52,14 +49,14 @@ export function CaptureField() {
 
   function enter(reported: string) {
     const words = whatIsNew(reported, true);
-    const unannounced = words !== currentText();
+    const unannounced = words !== captureText();
     if (capture.submit(words))
-      lastEnter.current = { text: reported, at: device.now(), unannounced, since: "" };
+      lastEnter.current = { text: reported, at: Date.now(), unannounced, since: "" };
   }
 
   function send() {
-    setSentBlank(currentText().trim() === "");
-    enter(currentText());
+    setSentBlank(captureText().trim() === "");
+    enter(captureText());
     input.current?.focus();
   }
 

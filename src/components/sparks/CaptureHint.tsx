@@ -2,7 +2,7 @@ import { StyleSheet, View } from "react-native";
 
 import { readCapture } from "@/lib/rules/capture";
 import { LIMITS } from "@/lib/rules/limits";
-import { app, useT } from "@/lib/store";
+import { actions, useT } from "@/lib/store";
 import { gap } from "@/theme";
 
 import { Button } from "../Button";
@@ -46,7 +46,7 @@ export function CaptureHint({ text, sentBlank, onSplit }: Props) {
           look="soft"
           label={t("capture.split", { count: reading.sparks.length })}
           onPress={() => {
-            app.capture.submit(app.capture.draft.getState().text, { split: true });
+            actions.capture.submit(text, { split: true });
             onSplit();
           }}
         />

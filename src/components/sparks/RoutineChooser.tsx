@@ -7,7 +7,7 @@ import type { Routine, Spark } from "@/lib/rules/records";
 import { stepsOf } from "@/lib/rules/routines";
 import { fitsAStep, type Destination } from "@/lib/rules/routing";
 import { allRows } from "@/lib/rules/table";
-import { app, useT, useTables } from "@/lib/store";
+import { actions, useT, useTables } from "@/lib/store";
 import { gap } from "@/theme";
 
 import { Button } from "../Button";
@@ -31,7 +31,7 @@ export function RoutineChooser({ sparks, focus, onRouted, onClose }: Props) {
 
   async function route(to: Destination, stepText?: string) {
     const sparkIds = sparks.map(({ id }) => id).reverse();
-    const result = await focus.after(sparkIds, app.sparks.route({ sparkIds, to, stepText }));
+    const result = await focus.after(sparkIds, actions.sparks.route({ sparkIds, to, stepText }));
     if (result.saved) onRouted();
   }
 

@@ -3,7 +3,7 @@ import { StyleSheet, View } from "react-native";
 
 import type { Spark } from "@/lib/rules/records";
 import { whereabouts } from "@/lib/rules/sparks";
-import { app, useT, useTables } from "@/lib/store";
+import { actions, useT, useTables } from "@/lib/store";
 import { gap } from "@/theme";
 
 import { Button } from "../Button";
@@ -43,14 +43,14 @@ export const SortedRow = memo(function SortedRow({
             icon="arrow-undo-outline"
             label={t("sorted.bringBack")}
             about={text}
-            onAct={() => focus.after([id], app.sparks.bringBack(id))}
+            onAct={() => focus.after([id], actions.sparks.bringBack(id))}
           />
           <Button
             small
             look="danger"
             label={t("sorted.deleteForGood")}
             about={text}
-            onAct={() => focus.after([id], app.sparks.deleteForGood(id))}
+            onAct={() => focus.after([id], actions.sparks.deleteForGood(id))}
           />
         </View>
       )}

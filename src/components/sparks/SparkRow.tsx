@@ -1,11 +1,10 @@
 import { memo } from "react";
 import { StyleSheet, View } from "react-native";
-import { useStore } from "zustand";
 
 import { LIMITS } from "@/lib/rules/limits";
 import type { Spark } from "@/lib/rules/records";
 import { textFlaw } from "@/lib/rules/text";
-import { app, useT } from "@/lib/store";
+import { actions, useRewording, useT } from "@/lib/store";
 import { corner, gap } from "@/theme";
 
 import { Button } from "../Button";
@@ -23,7 +22,7 @@ export const SparkRow = memo(function SparkRow({ spark, focus, onRoute }: Props)
   const t = useT();
   const surfaces = useSurfaces();
   const { id, text } = spark;
-  const rewording = useStore(app.rewording.state, (edit) => (edit?.id === id ? edit.text : null));
+  const rewording = useRewording(id);
   if (rewording !== null) return <Rewording text={rewording} onEnd={() => focus.on(id)} />;
 
   const route = {
@@ -31,8 +30,8 @@ export const SparkRow = memo(function SparkRow({ spark, focus, onRoute }: Props)
     icon: "list-outline",
     run: () => onRoute([spark]),
   } as const;
-  const letGo = () => focus.after([id], app.sparks.letGo([id]));
-  const pick = () => focus.after([id], app.oneThing.pick({ type: "spark", id }));
+  const letGo = () => focus.after([id], actions.sparks.letGo([id]));
+  const pick = () => focus.after([id], actions.oneThing.pick({ type: "spark", id }));
 
   return (
     <SwipeRow
@@ -43,7 +42,7 @@ export const SparkRow = memo(function SparkRow({ spark, focus, onRoute }: Props)
         <Tap
           ref={focus.refFor(id)}
           aria-label={t("sparks.edit", { text })}
-          onPress={() => app.rewording.begin(spark)}
+          onPress={() => actions.rewording.begin(spark)}
           style={styles.text}
         >
           <Text>{text}</Text>
@@ -74,7 +73,7 @@ export const SparkRow = memo(function SparkRow({ spark, focus, onRoute }: Props)
 function Rewording({ text, onEnd }: { text: string; onEnd(): void }) {
   const t = useT();
   const surfaces = useSurfaces();
-  const { type, save, cancel } = app.rewording;
+  const { type, save, cancel } = actions.rewording;
   const finish = async () => (await save()) && onEnd();
   return (
     <View testID="spark-row" style={[surfaces.card, surfaces.padded]}>

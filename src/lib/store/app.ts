@@ -39,7 +39,11 @@ export function createApp(device: Device) {
       await capture.load();
     });
 
-  const open = (link: string | undefined) => link && tappedLink.setState(link);
+  function open(link: string | undefined) {
+    // A tap can come before the app is in front, and a repeat's link is read by the clock.
+    clock.refresh();
+    if (link) tappedLink.setState(link);
+  }
 
   device.reminders.listen({
     tapped: open,

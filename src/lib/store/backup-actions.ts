@@ -11,11 +11,12 @@ import {
 import { rawContents } from "../storage/disk";
 import type { App } from "./app";
 import { t } from "./language";
+import { app } from "./running";
 
 export type { Backup };
 
 /** Apart from the other actions, so that starting the app does not load the record schemas. */
-export function backupActions({ device, ledger, toasts, capture, reminders }: App) {
+export function backupActions({ device, ledger, toasts, capture, reminders, load }: App = app) {
   async function saveFile(name: string, contents: (now: number) => string | Promise<string>) {
     try {
       const { now, today } = ledger.context();
@@ -29,6 +30,12 @@ export function backupActions({ device, ledger, toasts, capture, reminders }: Ap
   return {
     exportBackup: () => saveFile("backup", (now) => writeBackup(ledger.data(), now)),
     saveRawData: () => saveFile("raw-data", () => rawContents(device.disk)),
+
+    async loadAgain() {
+      await load();
+      if (ledger.state.getState().phase !== "ready")
+        toasts.show({ title: t("recovery.stillFails"), isError: true });
+    },
 
     /** Null if the user cancels, or after saying why the file is refused. */
     async chooseBackup(): Promise<Backup | null> {

@@ -3,16 +3,14 @@ import { useStore } from "zustand";
 import { useShallow } from "zustand/react/shallow";
 
 import type { Data } from "../rules/data";
-import { createApp, type App } from "./app";
-import type { Device } from "./device";
 import { t } from "./language";
+import type { ReminderStatus } from "./reminder-sync";
+import { app } from "./running";
+import type { Toast } from "./toasts";
 
-/** The running app, shared by the screens and by notification events. */
-export let app: App;
+// All that screens see of the store: actions and selectors.
 
-export function launch(device: Device) {
-  app = createApp(device);
-}
+export { actions } from "./running";
 
 /** `select` must give the same value for the same data. */
 export const useData = <T>(select: (data: Data) => T) =>
@@ -41,3 +39,16 @@ export const useDay = () =>
 export const TranslateContext = createContext(t);
 export const useT = () => useContext(TranslateContext);
 export const useFormats = () => useStore(app.locale.formats);
+
+export const useToast = <T>(select: (toast: Toast | null) => T) =>
+  useStore(app.toasts.state, select);
+
+export const useReminderStatus = <T>(select: (status: ReminderStatus) => T) =>
+  useStore(app.reminders.status, select);
+
+export const useTappedLink = () => useStore(app.tappedLink);
+export const useCaptureText = () => useStore(app.capture.draft, ({ text }) => text);
+export const captureText = () => app.capture.draft.getState().text;
+export const useCaptureWantsFocus = () => useStore(app.capture.wantsFocus);
+export const useRewording = (id: string) =>
+  useStore(app.rewording.state, (edit) => (edit?.id === id ? edit.text : null));

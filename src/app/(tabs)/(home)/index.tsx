@@ -1,7 +1,7 @@
 import { useNavigation, useRoute } from "expo-router";
 import { useEffect } from "react";
 
-import { app } from "@/lib/store";
+import { actions } from "@/lib/store";
 import { HomeScreen } from "@/screens/HomeScreen";
 
 export default function HomeRoute() {
@@ -12,7 +12,7 @@ export default function HomeRoute() {
 
   useEffect(() => {
     if (text === undefined) return;
-    app.capture.offer(text);
+    actions.capture.offer(text);
     // Otherwise a reload would add the text again.
     navigation.setParams({ capture: undefined });
   }, [text, navigation]);
