@@ -2,16 +2,19 @@ import { createStore } from "zustand/vanilla";
 
 import { accept } from "../rules/data";
 import { createWriter } from "../storage/disk";
-import { keeperActions, medActions, oneThingActions, routineActions } from "./actions";
 import { createCapture } from "./capture";
 import { createClock } from "./clock";
 import type { Device } from "./device";
+import { keeperActions } from "./keeper-actions";
 import { t } from "./language";
 import { createLedger } from "./ledger";
 import { createLifecycle } from "./lifecycle";
 import { createLocale } from "./locale";
+import { medActions } from "./med-actions";
+import { oneThingActions } from "./one-thing-actions";
 import { createReminderSync } from "./reminder-sync";
 import { createRewording } from "./rewording";
+import { routineActions } from "./routine-actions";
 import { sparkActions } from "./spark-actions";
 import { createToasts } from "./toasts";
 

@@ -7,7 +7,7 @@ import { planReminders, type Alert } from "../rules/reminder-plan";
 import type { Clock } from "./clock";
 import type { Device } from "./device";
 import { t } from "./language";
-import type { Ledger } from "./ledger";
+import type { Ledger, SaveResult } from "./ledger";
 import type { Locale } from "./locale";
 import { reminderWords } from "./reminder-words";
 
@@ -140,7 +140,14 @@ export function createReminderSync(
     await sync();
   }
 
-  return { status, sync, askPermission };
+  /** The screen that saved goes on without waiting for the user's answer. */
+  async function askOnceSaved<T>(saving: Promise<SaveResult<T>>, reminds: boolean) {
+    const outcome = await saving;
+    if (outcome.saved && reminds) void askPermission();
+    return outcome;
+  }
+
+  return { status, sync, askPermission, askOnceSaved };
 }
 
 export type ReminderSync = ReturnType<typeof createReminderSync>;
