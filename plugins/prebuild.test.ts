@@ -71,3 +71,12 @@ test("iOS may send time-sensitive notifications, has the fonts, and asks for not
   expect(read("ios/DailyDoReminder/Info.plist")).toContain("Figtree-Bold.ttf");
   expect(read("ios/DailyDoReminder/Info.plist")).not.toContain("UsageDescription");
 });
+
+test("iOS starts through the scene lifecycle, without which an Xcode 27 build crashes at launch", () => {
+  expect(read("ios/DailyDoReminder/Info.plist")).toMatch(
+    /UIApplicationSceneManifest[^]*UISceneDelegateClassName<\/key>\s*<string>EXExpoAppSceneDelegate/,
+  );
+  const delegate = read("ios/DailyDoReminder/AppDelegate.swift");
+  expect(delegate).toContain("ExpoReactNativeFactoryProvider");
+  expect(delegate).not.toContain("UIWindow(frame:");
+});
