@@ -35,7 +35,7 @@ export function DoseScreen({ link }: { link: DoseLink }) {
   const lastTaken = lastTakenAt(data.doseLogs, med.id, moment.today);
   const other = log?.status === "taken" ? "skipped" : "taken";
 
-  const actions = isMarked(log) ? (
+  const buttons = isMarked(log) ? (
     <>
       <Button
         look="soft"
@@ -78,7 +78,7 @@ export function DoseScreen({ link }: { link: DoseLink }) {
     <Page
       flat
       bar={<BackBar closes title={t("dose.title")} backTo="/meds" />}
-      dock={<View style={surfaces.padded}>{actions}</View>}
+      dock={<View style={surfaces.padded}>{buttons}</View>}
     >
       <ScrollView tabIndex={0} contentContainerStyle={surfaces.scrolled}>
         <View
