@@ -29,7 +29,7 @@ export function RemedyButton({ hindrance }: { hindrance: Hindrance | undefined }
       <Button look="soft" label={t("access.allow")} onPress={actions.reminders.askPermission} />
     );
   if (hindrance === "failed")
-    return <Button look="soft" label={t("common.tryAgain")} onAct={actions.reminders.retry} />;
+    return <Button look="soft" label={t("common.tryAgain")} onPress={actions.reminders.retry} />;
   const page = hindrance === "inexact" ? "exactAlarms" : "notifications";
   return (
     <Button

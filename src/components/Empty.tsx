@@ -7,9 +7,9 @@ import { corner, gap, themed } from "@/theme";
 
 import { Button } from "./Button";
 import { Icon, type IconName } from "./Icon";
+import { useLeave } from "./leave";
 import { Frame, Page } from "./Page";
 import { Text } from "./Text";
-import { leaveFor } from "./titles";
 
 type Props = {
   icon: IconName;
@@ -61,10 +61,11 @@ export const MessageFrame = (props: Props) => (
 /** Where a link to something deleted leads. */
 export function Gone({ backTo }: { backTo: Href }) {
   const t = useT();
+  const leave = useLeave(backTo);
   return (
     <Page>
       <Message icon="leaf-outline" title={t("gone.title")} body={t("gone.body")}>
-        <Button look="solid" label={t("common.back")} onPress={() => leaveFor(backTo)} />
+        <Button look="solid" label={t("common.back")} onPress={leave} />
       </Message>
     </Page>
   );

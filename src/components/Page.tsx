@@ -6,7 +6,6 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { COLUMN, themed } from "@/theme";
 
 import { KeyboardFrame } from "./platform/KeyboardFrame";
-import { TapShield } from "./TapShield";
 import { ToastHost } from "./ToastHost";
 
 type FrameProps = {
@@ -47,8 +46,6 @@ export function Frame({
         </View>
         {dock}
       </View>
-      {/* On a phone an editor lies above the root view and its shield. */}
-      {flat && <TapShield />}
     </KeyboardFrame>
   );
 }

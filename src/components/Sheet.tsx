@@ -9,7 +9,6 @@ import { Button, RoundButton } from "./Button";
 import { Rise } from "./motion";
 import { KeyboardFrame } from "./platform/KeyboardFrame";
 import { useSurfaces } from "./surfaces";
-import { TapShield } from "./TapShield";
 import { Text } from "./Text";
 import { ToastHost } from "./ToastHost";
 
@@ -55,7 +54,6 @@ export function Sheet({ title, onClose, holdsText, hasCancel, children }: Props)
           </View>
           {children}
         </Rise>
-        <TapShield />
       </KeyboardFrame>
     </Modal>
   );
@@ -79,7 +77,7 @@ export function Confirm({ title, body, confirm, cancel, onConfirm, onClose }: Co
       <ScrollView contentContainerStyle={surfaces.padded}>
         <Text ink="quiet">{body}</Text>
         <Button look="soft" label={cancel ?? t("common.cancel")} onPress={onClose} />
-        <Button look="destroy" label={confirm} onAct={() => onConfirm().finally(onClose)} />
+        <Button look="destroy" label={confirm} onPress={() => onConfirm().finally(onClose)} />
       </ScrollView>
     </Sheet>
   );

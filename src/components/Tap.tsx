@@ -1,4 +1,4 @@
-import { useRef, type ReactNode, type Ref } from "react";
+import type { ReactNode, Ref } from "react";
 import {
   Pressable,
   StyleSheet,
@@ -10,43 +10,31 @@ import {
 
 import { TARGET } from "@/theme";
 
+import { counts } from "./double-tap";
 import { useSpaceKey } from "./platform/keys";
-import { shielded } from "./TapShield";
 
 export type TapProps = Omit<PressableProps, "onPress" | "style" | "children"> & {
-  onPress?: () => void;
-  /** In place of `onPress`, for a change that must happen once however often it is tapped. */
-  onAct?: () => Promise<unknown>;
+  onPress: () => void;
   style?: StyleProp<ViewStyle>;
   heldStyle?: StyleProp<ViewStyle>;
   children?: ReactNode;
   ref?: Ref<View>;
 };
 
+/** The one pressable: a large target that shows it is held, and is safe to double-tap. */
 export function Tap({
   onPress,
-  onAct,
   role = "button",
   style,
   heldStyle = styles.held,
   ...rest
 }: TapProps) {
-  const isActing = useRef(false);
-
-  function press() {
-    if (!onAct) return onPress?.();
-    if (isActing.current) return;
-    isActing.current = true;
-    void shielded(onAct).finally(() => (isActing.current = false));
-  }
-
-  const spaceKey = useSpaceKey(press);
-
+  const spaceKey = useSpaceKey(onPress);
   return (
     <Pressable
       {...rest}
       role={role}
-      onPress={press}
+      onPress={(event) => counts(event) && onPress()}
       {...(role !== "button" && spaceKey)}
       style={({ pressed }) => [
         styles.target,

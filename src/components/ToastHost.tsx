@@ -69,7 +69,7 @@ function CurrentToast() {
         )}
       </View>
       {toast.undo && (
-        <Tap onAct={toast.undo} onFocus={hold} onBlur={hideLater} style={styles.undo}>
+        <Tap onPress={toast.undo} onFocus={hold} onBlur={hideLater} style={styles.undo}>
           <Text kind="section" ink="toastAction">
             {t("toast.undo")}
           </Text>

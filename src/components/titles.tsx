@@ -1,4 +1,4 @@
-import { router, type Href } from "expo-router";
+import type { Href } from "expo-router";
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
@@ -6,11 +6,8 @@ import { useT } from "@/lib/store";
 import { gap } from "@/theme";
 
 import { RoundButton } from "./Button";
+import { useLeave } from "./leave";
 import { Text } from "./Text";
-
-/** A link may have opened this screen with nothing behind it. */
-export const leaveFor = (fallback: Href) =>
-  router.canGoBack() ? router.back() : router.replace(fallback);
 
 /** The large title of a tab. */
 export function TabTitle({
@@ -40,12 +37,13 @@ type BarProps = { title: string; backTo: Href; closes?: boolean; action?: ReactN
 /** The bar of a screen that was opened from another. */
 export function BackBar({ title, backTo, closes, action }: BarProps) {
   const t = useT();
+  const leave = useLeave(backTo);
   return (
     <View style={styles.bar}>
       <RoundButton
         label={t(closes ? "common.close" : "common.back")}
         icon={closes ? "close" : "chevron-back"}
-        onPress={() => leaveFor(backTo)}
+        onPress={leave}
       />
       <View style={styles.barWords}>
         <Text kind="lead" level={1} style={styles.barTitle}>

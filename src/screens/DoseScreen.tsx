@@ -4,20 +4,17 @@ import { ScrollView, StyleSheet, View } from "react-native";
 import { Button } from "@/components/Button";
 import { Gone } from "@/components/Empty";
 import { Icon } from "@/components/Icon";
+import { useLeave } from "@/components/leave";
 import { useDoseWords } from "@/components/meds/dose-words";
 import { Page } from "@/components/Page";
 import { useSurfaces } from "@/components/surfaces";
 import { Text } from "@/components/Text";
-import { BackBar, leaveFor } from "@/components/titles";
+import { BackBar } from "@/components/titles";
 import { canSnooze } from "@/lib/rules/dose-marks";
 import { doseNamedBy, findDose, isMarked, lastTakenAt, type DoseLink } from "@/lib/rules/doses";
 import { actions, useFormats, useMoment, useT, useTables } from "@/lib/store";
 import type { SaveResult } from "@/lib/store/ledger";
 import { gap } from "@/theme";
-
-async function thenLeave(change: Promise<SaveResult>) {
-  if ((await change).saved) leaveFor("/meds");
-}
 
 export function DoseScreen({ link }: { link: DoseLink }) {
   const t = useT();
@@ -25,6 +22,7 @@ export function DoseScreen({ link }: { link: DoseLink }) {
   const formats = useFormats();
   const words = useDoseWords();
   const moment = useMoment();
+  const leave = useLeave("/meds");
   const data = useTables("meds", "doseLogs");
   // Settled once, so the screen never turns into another day's dose while it is open.
   const [name] = useState(() => doseNamedBy(link, moment));
@@ -35,14 +33,18 @@ export function DoseScreen({ link }: { link: DoseLink }) {
   const lastTaken = lastTakenAt(data.doseLogs, med.id, moment.today);
   const other = log?.status === "taken" ? "skipped" : "taken";
 
+  async function thenLeave(change: Promise<SaveResult>) {
+    if ((await change).saved) leave();
+  }
+
   const buttons = isMarked(log) ? (
     <>
       <Button
         look="soft"
         label={t(`dose.changeTo.${other}`)}
-        onAct={() => actions.meds.correct(dose, other)}
+        onPress={() => actions.meds.correct(dose, other)}
       />
-      <Button label={t("dose.unmark")} onAct={() => actions.meds.correct(dose, "pending")} />
+      <Button label={t("dose.unmark")} onPress={() => actions.meds.correct(dose, "pending")} />
     </>
   ) : (
     dose.date <= moment.today && (
@@ -51,21 +53,21 @@ export function DoseScreen({ link }: { link: DoseLink }) {
           look="solid"
           icon="checkmark"
           label={t("dose.taken")}
-          onAct={() => thenLeave(actions.meds.mark(dose, "taken"))}
+          onPress={() => thenLeave(actions.meds.mark(dose, "taken"))}
           style={styles.main}
         />
         <View style={surfaces.buttons}>
           <Button
             look="soft"
             label={t("dose.skip")}
-            onAct={() => thenLeave(actions.meds.mark(dose, "skipped"))}
+            onPress={() => thenLeave(actions.meds.mark(dose, "skipped"))}
             style={styles.half}
           />
           {canSnooze(data, dose, moment) && (
             <Button
               look="soft"
               label={t("dose.snooze")}
-              onAct={() => thenLeave(actions.meds.snooze(dose))}
+              onPress={() => thenLeave(actions.meds.snooze(dose))}
               style={styles.half}
             />
           )}

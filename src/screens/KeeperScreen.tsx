@@ -36,7 +36,7 @@ function Summary({ keeper }: { keeper: Keeper }) {
         <Button
           look="solid"
           label={t("common.done")}
-          onAct={() => actions.keepers.done(keeper.id)}
+          onPress={() => actions.keepers.done(keeper.id)}
         />
       )}
     </View>

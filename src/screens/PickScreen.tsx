@@ -83,7 +83,7 @@ export function PickScreen() {
           <LinkRow
             icon={ICONS[key]}
             title={titleOf(item)}
-            onAct={() => pick({ type: key, id: item.id })}
+            onPress={() => pick({ type: key, id: item.id })}
             style={[surfaces.ruled, styles.option]}
           />
         )}

@@ -16,7 +16,7 @@ export function RecoveryScreen({ cause }: { cause: "unreadable" | "newer" | "inA
 
   return (
     <MessageFrame icon="file-tray-full-outline" {...words}>
-      <Button look="solid" label={t("common.tryAgain")} onAct={backupActions().loadAgain} />
+      <Button look="solid" label={t("common.tryAgain")} onPress={backupActions().loadAgain} />
       <View style={[surfaces.card, styles.ways]}>
         <LinkRow
           icon="share-outline"

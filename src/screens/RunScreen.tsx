@@ -3,11 +3,12 @@ import { ScrollView, StyleSheet, View } from "react-native";
 
 import { Button } from "@/components/Button";
 import { Gone } from "@/components/Empty";
+import { useLeave } from "@/components/leave";
 import { Page } from "@/components/Page";
 import { RunProgress, useRun } from "@/components/routines/RunProgress";
 import { useSurfaces } from "@/components/surfaces";
 import { TickRow } from "@/components/TickRow";
-import { BackBar, leaveFor } from "@/components/titles";
+import { BackBar } from "@/components/titles";
 import { rowById } from "@/lib/rules/table";
 import { actions, useData, useT } from "@/lib/store";
 import { gap } from "@/theme";
@@ -17,11 +18,12 @@ export function RunScreen({ id }: { id: string }) {
   const surfaces = useSurfaces();
   const routine = useData((data) => rowById(data.routines, id));
   const { steps, run, ticked } = useRun(id);
+  const leave = useLeave("/routines");
   if (!routine) return <Gone backTo="/routines" />;
 
   async function finish() {
     const result = await actions.routines.finish(id);
-    if (result.saved || result.why === "nothingToDo") leaveFor("/routines");
+    if (result.saved || result.why === "nothingToDo") leave();
   }
 
   const edit = (
@@ -33,11 +35,11 @@ export function RunScreen({ id }: { id: string }) {
 
   const dock = (
     <View style={[surfaces.buttons, styles.dock]}>
-      <Button look="solid" label={t("routines.finish")} onAct={finish} style={styles.finish} />
+      <Button look="solid" label={t("routines.finish")} onPress={finish} style={styles.finish} />
       <Button
         label={t("routines.startFresh")}
         disabled={!run}
-        onAct={() => actions.routines.startFresh(id)}
+        onPress={() => actions.routines.startFresh(id)}
       />
     </View>
   );

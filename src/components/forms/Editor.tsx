@@ -7,15 +7,17 @@ import type { SaveResult } from "@/lib/store/ledger";
 import { gap } from "@/theme";
 
 import { Button, RoundButton } from "../Button";
+import { useLeave } from "../leave";
 import { Page } from "../Page";
 import { Confirm } from "../Sheet";
 import { useSurfaces } from "../surfaces";
 import { Text } from "../Text";
-import { BackBar, leaveFor } from "../titles";
+import { BackBar } from "../titles";
 
 /** Leaving with unsaved changes asks first, whether by the close button or the system's back. */
 export function useEditor(home: Href, isDirty: boolean) {
   const navigation = useNavigation();
+  const goBack = useLeave(home);
   const isDone = useRef(false);
   const [leave, setLeave] = useState<(() => void) | null>(null);
 
@@ -33,7 +35,7 @@ export function useEditor(home: Href, isDirty: boolean) {
   );
 
   /** Closes the editor once the change is saved. A failed save leaves it as it is. */
-  async function finish(saving: Promise<SaveResult>, close = () => leaveFor(home)) {
+  async function finish(saving: Promise<SaveResult>, close = goBack) {
     if (!(await saving).saved || isDone.current) return;
     isDone.current = true;
     Keyboard.dismiss();
@@ -54,7 +56,7 @@ type Props = {
 export function Editor({ editing: { home, leave, stay }, title, onSave, children }: Props) {
   const t = useT();
   const save = (
-    <RoundButton look="solid" icon="checkmark" label={t("common.save")} onAct={onSave} />
+    <RoundButton look="solid" icon="checkmark" label={t("common.save")} onPress={onSave} />
   );
   return (
     <Page flat bar={<BackBar closes title={title} backTo={home} action={save} />}>

@@ -46,7 +46,7 @@ export const KeeperRow = memo(function KeeperRow({ keeper }: { keeper: Keeper })
             look="soft"
             label={t("common.done")}
             about={title}
-            onAct={() => actions.keepers.done(id)}
+            onPress={() => actions.keepers.done(id)}
           />
         )}
       </View>

@@ -84,7 +84,7 @@ export function TimesFields({ control }: Props) {
                 icon="close"
                 label={t("common.remove")}
                 about={label}
-                onAct={async () => field.onChange(times.filter((_, at) => at !== index))}
+                onPress={() => field.onChange(times.filter((_, at) => at !== index))}
               />
             )}
             <FlawLine flaw={flaws?.[index]?.message} />

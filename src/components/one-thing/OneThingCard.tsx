@@ -56,9 +56,9 @@ function NoPick({ offer }: { offer: OneThing | undefined }) {
               look="soft"
               label={t("oneThing.carryOver")}
               about={offer.title}
-              onAct={actions.oneThing.carryOver}
+              onPress={actions.oneThing.carryOver}
             />
-            <Button look="quiet" label={t("oneThing.notNow")} onAct={actions.oneThing.notNow} />
+            <Button look="quiet" label={t("oneThing.notNow")} onPress={actions.oneThing.notNow} />
           </View>
         </View>
       )}
@@ -110,7 +110,7 @@ function TodaysPick({ pick }: { pick: OneThing }) {
           <Button
             look="solid"
             label={t(status === "picked" ? "oneThing.start" : "common.done")}
-            onAct={advance}
+            onPress={advance}
             style={styles.main}
           />
         )}
@@ -125,7 +125,7 @@ function TodaysPick({ pick }: { pick: OneThing }) {
           small
           look="quiet"
           label={t("oneThing.clear")}
-          onAct={() => actions.oneThing.clear(id)}
+          onPress={() => actions.oneThing.clear(id)}
         />
       </View>
     </View>

@@ -80,7 +80,7 @@ export function StepField({ control, index, isLast, autoFocus, onMove, onRemove,
             icon={remove.icon}
             label={remove.label}
             about={label}
-            onAct={async () => remove.run()}
+            onPress={remove.run}
           />
         </View>
       </View>

@@ -8,7 +8,6 @@ import { usePalette, useScheme } from "@/theme";
 
 import { watchReducedMotion } from "../motion";
 import { useSurfaces } from "../surfaces";
-import { TapShield } from "../TapShield";
 import { TOUCH_WATCH } from "./touches";
 
 function watchAppState() {
@@ -35,7 +34,6 @@ export function AppShell({ children }: { children: ReactNode }) {
       <StatusBar style="auto" />
       <View style={surfaces.fill} {...TOUCH_WATCH}>
         {children}
-        <TapShield />
       </View>
     </ThemeProvider>
   );

@@ -48,7 +48,7 @@ export function RoutineChooser({ sparks, focus, onRouted, onClose }: Props) {
           icon="list-outline"
           title={routine.name}
           under={t(isFull ? "chooser.full" : "routines.steps", { count })}
-          onAct={async () =>
+          onPress={async () =>
             longSpark && !isFull ? setAsking(routine) : route({ routineId: routine.id })
           }
           style={surfaces.fill}

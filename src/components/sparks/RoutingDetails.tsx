@@ -66,7 +66,7 @@ export function RoutingDetails({ routine, longSpark, onRoute }: Props) {
           />
         </>
       )}
-      <Button look="solid" label={t("common.save")} onAct={save} />
+      <Button look="solid" label={t("common.save")} onPress={save} />
     </ScrollView>
   );
 }

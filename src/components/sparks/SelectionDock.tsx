@@ -43,7 +43,7 @@ export function SelectionDock({ count, isAll, onToggleAll, onRoute, onLetGo }: P
           look="soft"
           label={t("sparks.letGo")}
           disabled={!count}
-          onAct={onLetGo}
+          onPress={onLetGo}
           style={styles.grows}
         />
       </View>

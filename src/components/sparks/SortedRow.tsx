@@ -43,14 +43,14 @@ export const SortedRow = memo(function SortedRow({
             icon="arrow-undo-outline"
             label={t("sorted.bringBack")}
             about={text}
-            onAct={() => focus.after([id], actions.sparks.bringBack(id))}
+            onPress={() => focus.after([id], actions.sparks.bringBack(id))}
           />
           <Button
             small
             look="danger"
             label={t("sorted.deleteForGood")}
             about={text}
-            onAct={() => focus.after([id], actions.sparks.deleteForGood(id))}
+            onPress={() => focus.after([id], actions.sparks.deleteForGood(id))}
           />
         </View>
       )}

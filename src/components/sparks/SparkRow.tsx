@@ -12,7 +12,6 @@ import { Field } from "../forms/Field";
 import { SwipeRow } from "../platform/SwipeRow";
 import { useSurfaces } from "../surfaces";
 import { Tap } from "../Tap";
-import { shielded } from "../TapShield";
 import { Text } from "../Text";
 import type { RowFocus } from "./row-focus";
 
@@ -36,7 +35,7 @@ export const SparkRow = memo(function SparkRow({ spark, focus, onRoute }: Props)
   return (
     <SwipeRow
       toRight={route}
-      toLeft={{ label: t("sparks.letGo"), icon: "leaf-outline", run: () => shielded(letGo) }}
+      toLeft={{ label: t("sparks.letGo"), icon: "leaf-outline", run: letGo }}
     >
       <View testID="spark-row" style={surfaces.card}>
         <Tap
@@ -54,7 +53,7 @@ export const SparkRow = memo(function SparkRow({ spark, focus, onRoute }: Props)
             icon="flag-outline"
             label={t("sparks.makeOneThing")}
             about={text}
-            onAct={pick}
+            onPress={pick}
           />
           <Button
             small
@@ -62,7 +61,7 @@ export const SparkRow = memo(function SparkRow({ spark, focus, onRoute }: Props)
             icon="leaf-outline"
             label={t("sparks.letGo")}
             about={text}
-            onAct={letGo}
+            onPress={letGo}
           />
         </View>
       </View>
@@ -91,11 +90,11 @@ function Rewording({ text, onEnd }: { text: string; onEnd(): void }) {
         limit={LIMITS.spark}
       />
       <View style={surfaces.buttons}>
-        <Button look="solid" label={t("common.save")} onAct={finish} />
+        <Button look="solid" label={t("common.save")} onPress={finish} />
         <Button
           look="quiet"
           label={t("common.cancel")}
-          onAct={async () => (await cancel()) && onEnd()}
+          onPress={async () => (await cancel()) && onEnd()}
         />
       </View>
     </View>
