@@ -1,19 +1,25 @@
-import { View } from "react-native";
+import { StyleSheet, Switch, View } from "react-native";
 
-import { corner, gap, themed } from "@/theme";
+import { usePalette } from "@/theme";
 
 import { LinkRow } from "../LinkRow";
 import { useSurfaces } from "../surfaces";
 
 type Props = { label: string; under: string; isOn: boolean; onChange(isOn: boolean): void };
 
-/** The whole row is the switch, so it is one large target and one stop for a screen reader. */
+/** The whole row takes the tap, so it is one large target and one stop for a screen reader. */
 export function Toggle({ label, under, isOn, onChange }: Props) {
-  const styles = useStyles();
+  const { accent, quiet, card } = usePalette();
   const surfaces = useSurfaces();
-  const knob = (
-    <View style={[styles.track, isOn && styles.on]}>
-      <View style={styles.knob} />
+  // The spread props are the browser's: they keep Tab off the switch, and colour its thumb.
+  const end = (
+    <View aria-hidden style={styles.shown} {...{ inert: true }}>
+      <Switch
+        value={isOn}
+        trackColor={{ true: accent, false: quiet }}
+        thumbColor={card}
+        {...{ activeThumbColor: card }}
+      />
     </View>
   );
   return (
@@ -22,15 +28,11 @@ export function Toggle({ label, under, isOn, onChange }: Props) {
       aria-checked={isOn}
       title={label}
       under={under}
-      end={knob}
+      end={end}
       onPress={() => onChange(!isOn)}
       style={surfaces.ruled}
     />
   );
 }
 
-const useStyles = themed((palette) => ({
-  track: { width: 52, padding: gap.xs, borderRadius: corner.pill, backgroundColor: palette.quiet },
-  on: { alignItems: "flex-end", backgroundColor: palette.accent },
-  knob: { width: 24, height: 24, borderRadius: corner.pill, backgroundColor: palette.card },
-}));
+const styles = StyleSheet.create({ shown: { pointerEvents: "none" } });
