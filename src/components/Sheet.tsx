@@ -1,85 +1,94 @@
-import type { ReactNode } from "react";
-import { Modal, ScrollView, StyleSheet, View } from "react-native";
+import { useEffect, useState, type ReactNode } from "react";
+import { Animated, Modal, PanResponder, Platform, StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { useT } from "@/lib/store";
 import { COLUMN, corner, gap, themed } from "@/theme";
 
-import { Button, RoundButton } from "./Button";
-import { Rise } from "./motion";
+import { RoundButton } from "./Button";
+import { closeSheet, registerSheet } from "./close-sheet";
+import { useRise } from "./motion";
 import { KeyboardFrame } from "./platform/KeyboardFrame";
-import { useSurfaces } from "./surfaces";
+import { Tap } from "./Tap";
 import { Text } from "./Text";
 import { ToastHost } from "./ToastHost";
 
+const AWAY = { distance: 80, speed: 0.8 };
+
+const dragAway = (offset: Animated.Value, settle: () => void) =>
+  PanResponder.create({
+    onStartShouldSetPanResponder: () => true,
+    onPanResponderMove: (_, { dy }) => offset.setValue(Math.max(0, dy)),
+    onPanResponderRelease: (_, { dy, vy }) =>
+      dy > AWAY.distance || (dy > gap.l && vy > AWAY.speed) ? closeSheet() : settle(),
+    onPanResponderTerminate: settle,
+  }).panHandlers;
+
 type Props = {
   title: string;
-  onClose: () => void;
-  /** With typed words in it, a stray tap outside must not close it. */
-  holdsText?: boolean;
+  /** Called once it has gone, for the caller to unmount it. To close it, call `closeSheet`. */
+  onClosed: () => void;
   /** Leaves out the close button, for a sheet that has its own. */
   hasCancel?: boolean;
   children: ReactNode;
 };
 
-export function Sheet({ title, onClose, holdsText, hasCancel, children }: Props) {
+export function Sheet({ title, onClosed, hasCancel, children }: Props) {
   const t = useT();
   const styles = useStyles();
   const { top, bottom } = useSafeAreaInsets();
+  const { offset, settle, rising } = useRise();
+  const [dragHandlers] = useState(() => dragAway(offset, settle));
+  const [isOpen, setOpen] = useState(true);
+  const close = () => closeSheet();
+
+  useEffect(() => registerSheet(() => setOpen(false)), []);
+
+  useEffect(() => {
+    // Only iOS takes time to remove a modal, and reports when it has.
+    if (!isOpen && Platform.OS !== "ios") onClosed();
+  }, [isOpen, onClosed]);
+
   return (
     <Modal
       transparent
       statusBarTranslucent
       navigationBarTranslucent
+      visible={isOpen}
       aria-label={title}
-      onRequestClose={onClose}
+      onRequestClose={close}
+      onDismiss={onClosed}
     >
       <KeyboardFrame style={styles.scrim}>
         <View style={[styles.above, { marginTop: top }]}>
-          <View
+          <Tap
+            aria-hidden
+            role="none"
+            tabIndex={-1}
+            onPress={close}
             style={StyleSheet.absoluteFill}
-            onStartShouldSetResponder={() => !holdsText}
-            onResponderRelease={onClose}
           />
           <ToastHost errorsOnly />
         </View>
-        <Rise style={[styles.sheet, { paddingBottom: bottom + gap.s }]}>
-          <View style={styles.head}>
-            <Text kind="lead" level={2}>
-              {title}
-            </Text>
-            {!hasCancel && (
-              <RoundButton label={t("common.cancel")} icon="close" onPress={onClose} />
-            )}
+        <Animated.View
+          onAccessibilityEscape={close}
+          style={[styles.sheet, { paddingBottom: bottom + gap.s }, rising]}
+        >
+          <View testID="sheet-handle" style={styles.handle} {...dragHandlers}>
+            <View style={styles.grabber} />
+            <View style={styles.head}>
+              <Text kind="lead" level={2}>
+                {title}
+              </Text>
+              {!hasCancel && (
+                <RoundButton label={t("common.cancel")} icon="close" onPress={close} />
+              )}
+            </View>
           </View>
           {children}
-        </Rise>
+        </Animated.View>
       </KeyboardFrame>
     </Modal>
-  );
-}
-
-type ConfirmProps = {
-  title: string;
-  body: string;
-  confirm: string;
-  cancel?: string;
-  onConfirm: () => Promise<unknown>;
-  onClose: () => void;
-};
-
-/** Asks before something is destroyed. */
-export function Confirm({ title, body, confirm, cancel, onConfirm, onClose }: ConfirmProps) {
-  const t = useT();
-  const surfaces = useSurfaces();
-  return (
-    <Sheet title={title} onClose={onClose} hasCancel>
-      <ScrollView contentContainerStyle={surfaces.padded}>
-        <Text ink="quiet">{body}</Text>
-        <Button look="soft" label={cancel ?? t("common.cancel")} onPress={onClose} />
-        <Button look="destroy" label={confirm} onPress={() => onConfirm().finally(onClose)} />
-      </ScrollView>
-    </Sheet>
   );
 }
 
@@ -95,12 +104,20 @@ const useStyles = themed((palette) => ({
     borderTopRightRadius: corner.l,
     backgroundColor: palette.panel,
   },
+  handle: { userSelect: "none", touchAction: "none" },
+  grabber: {
+    alignSelf: "center",
+    width: 36,
+    height: 4,
+    marginTop: gap.s,
+    borderRadius: corner.pill,
+    backgroundColor: palette.strongLine,
+  },
   head: {
     flexDirection: "row",
     alignItems: "center",
     justifyContent: "space-between",
-    minHeight: 56,
-    paddingTop: gap.m,
+    minHeight: 52,
     paddingLeft: gap.l,
     paddingRight: gap.s,
   },

@@ -21,6 +21,7 @@ export const useSurfaces = themed((palette) => ({
   ruled: { borderTopWidth: 1, borderTopColor: palette.line },
   fill: { flex: 1, minWidth: 0 },
   padded: { padding: gap.l, gap: gap.m },
+  inSheet: { padding: gap.l, paddingTop: gap.xs, gap: gap.m },
   /** Ends with room for a toast, so the last row can always be scrolled clear of one. */
   scrolled: {
     flexGrow: 1,

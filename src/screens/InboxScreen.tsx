@@ -105,11 +105,8 @@ export function InboxScreen() {
         <RoutineChooser
           sparks={routing}
           focus={focus}
-          onClose={() => setRouting(null)}
-          onRouted={() => {
-            setRouting(null);
-            setSelection(null);
-          }}
+          onClosed={() => setRouting(null)}
+          onRouted={() => setSelection(null)}
         />
       )}
     </Page>

@@ -7,9 +7,9 @@ import type { SaveResult } from "@/lib/store/ledger";
 import { gap } from "@/theme";
 
 import { Button, RoundButton } from "../Button";
+import { Confirm } from "../Confirm";
 import { useLeave } from "../leave";
 import { Page } from "../Page";
-import { Confirm } from "../Sheet";
 import { useSurfaces } from "../surfaces";
 import { Text } from "../Text";
 import { BackBar } from "../titles";
@@ -67,8 +67,8 @@ export function Editor({ editing: { home, leave, stay }, title, onSave, children
           body={t("editor.discardBody")}
           confirm={t("editor.discard")}
           cancel={t("editor.keepEditing")}
-          onConfirm={async () => leave()}
-          onClose={stay}
+          onConfirm={leave}
+          onClosed={stay}
         />
       )}
     </Page>
@@ -123,7 +123,7 @@ export function DeleteRow({ editing, label, name, body, remove }: DeleteProps) {
           confirm={t("common.delete")}
           // The screen behind the editor may be the deleted thing's own.
           onConfirm={() => editing.finish(remove(), () => router.dismissTo(editing.home))}
-          onClose={() => setAsking(false)}
+          onClosed={() => setAsking(false)}
         />
       )}
     </EditorSection>

@@ -3,8 +3,8 @@ import { useState } from "react";
 import { useT } from "@/lib/store";
 import { backupActions, type Backup } from "@/lib/store/backup-actions";
 
+import { Confirm } from "../Confirm";
 import { LinkRow } from "../LinkRow";
-import { Confirm } from "../Sheet";
 import { useSurfaces } from "../surfaces";
 
 const COUNTED = ["sparks", "routines", "meds", "doseLogs", "keepers"] as const;
@@ -34,7 +34,7 @@ export function ImportRow() {
           })}
           confirm={t("backup.replace")}
           onConfirm={() => importBackup(backup)}
-          onClose={() => setBackup(null)}
+          onClosed={() => setBackup(null)}
         />
       )}
     </>
@@ -60,7 +60,7 @@ export function DeleteAllRow({ title }: { title: string }) {
           body={t("backup.deleteBody")}
           confirm={t("backup.deleteConfirm")}
           onConfirm={backupActions().deleteEverything}
-          onClose={() => setAsking(false)}
+          onClosed={() => setAsking(false)}
         />
       )}
     </>

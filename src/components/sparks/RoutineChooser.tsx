@@ -11,6 +11,7 @@ import { actions, useT, useTables } from "@/lib/store";
 import { gap } from "@/theme";
 
 import { Button } from "../Button";
+import { closeSheet } from "../close-sheet";
 import { LinkRow } from "../LinkRow";
 import { WINDOWED } from "../List";
 import { Sheet } from "../Sheet";
@@ -19,9 +20,9 @@ import { RoutingDetails } from "./RoutingDetails";
 import type { RowFocus } from "./row-focus";
 
 /** `sparks` are newest first, as the inbox lists them. */
-type Props = { sparks: Spark[]; focus: RowFocus; onRouted(): void; onClose(): void };
+type Props = { sparks: Spark[]; focus: RowFocus; onRouted(): void; onClosed(): void };
 
-export function RoutineChooser({ sparks, focus, onRouted, onClose }: Props) {
+export function RoutineChooser({ sparks, focus, onRouted, onClosed }: Props) {
   const t = useT();
   const surfaces = useSurfaces();
   const { routines, routineSteps } = useTables("routines", "routineSteps");
@@ -32,15 +33,14 @@ export function RoutineChooser({ sparks, focus, onRouted, onClose }: Props) {
   async function route(to: Destination, stepText?: string) {
     const sparkIds = sparks.map(({ id }) => id).reverse();
     const result = await focus.after(sparkIds, actions.sparks.route({ sparkIds, to, stepText }));
-    if (result.saved) onRouted();
+    if (result.saved) closeSheet(onRouted);
   }
 
   function choiceFor(routine: Routine) {
     const count = stepsOf(routineSteps, routine.id).length;
     const isFull = count >= LIMITS.steps;
     function edit() {
-      onClose();
-      router.push({ pathname: "/routines/edit", params: { id: routine.id } });
+      closeSheet(() => router.push({ pathname: "/routines/edit", params: { id: routine.id } }));
     }
     return (
       <View style={[surfaces.ruled, styles.choice]}>
@@ -66,7 +66,7 @@ export function RoutineChooser({ sparks, focus, onRouted, onClose }: Props) {
         : t("chooser.addTo", { name: asking.name });
 
   return (
-    <Sheet title={title} onClose={onClose} holdsText={asking !== null}>
+    <Sheet title={title} onClosed={onClosed}>
       {asking ? (
         <RoutingDetails
           routine={asking === "new" ? undefined : asking}
