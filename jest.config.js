@@ -1,5 +1,9 @@
 const shared = {
-  moduleNameMapper: { "^@/(.*)$": "<rootDir>/src/$1" },
+  moduleNameMapper: {
+    "^@/(.*)$": "<rootDir>/src/$1",
+    // Jest 29 misreads this package's export map.
+    "^chrono-node/(\\w+)$": "<rootDir>/node_modules/chrono-node/dist/cjs/locales/$1",
+  },
   roots: ["<rootDir>/src", "<rootDir>/plugins"],
 };
 

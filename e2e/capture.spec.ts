@@ -42,6 +42,30 @@ test("50 sparks typed with no pause are 50 sparks, in order, with focus kept", a
   expect((await exported(page)).sparks.map((spark) => spark.text)).toEqual(numbered("spark", 50));
 });
 
+test("a spark pasted at once after one that is almost the same is a second spark", async ({
+  page,
+}) => {
+  await page.goto("/");
+  await capture(page, "call Jan", "call Jon");
+  await expect(page.getByTestId("spark-count")).toContainText("2 sparks");
+});
+
+test("a capture link that opens in a second tab fills the first tab's field, once", async ({
+  page,
+  context,
+}) => {
+  await page.goto("/keepers/edit");
+  await page.getByLabel("Title").fill("Descale");
+  const second = await context.newPage();
+  await second.goto("/?capture=milk");
+  await expect(text(second, "Your words are waiting in that tab")).toBeVisible();
+  await expect(field(page)).toHaveValue("milk");
+  await page.close();
+  await expect(field(second)).toHaveValue("milk");
+  await second.goto("/keepers/edit");
+  await expect(second.getByLabel("Title")).toHaveValue("Descale");
+});
+
 test("an Enter that confirms a composition does not save", async ({ page }) => {
   await page.goto("/");
   await field(page).fill("买菜");

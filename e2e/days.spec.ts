@@ -73,7 +73,7 @@ test("Home moves on at midnight, offers the carry-over, and Not now returns its 
   await page.clock.fastForward(15 * HOUR);
   await expect(text(page, "Thursday, January 7")).toBeVisible();
   await expect(page.getByTestId("one-thing")).toContainText(
-    /Pick one thing.*Carry over\?post the letter/,
+    /Carry over\?.*post the letterCarry overPick one thing/,
   );
   await button(page, "Not now").click();
   await expect(page.getByTestId("spark-count")).toContainText("1 spark");

@@ -1,7 +1,7 @@
 import type { Locator, Page } from "@playwright/test";
 
 import type { Backup } from "@/lib/storage/backup";
-import { SAMPLE_NOW, SAMPLE_ZONE } from "@/testing/sample";
+import { SAMPLE, SAMPLE_NOW, SAMPLE_ZONE, sparksOf } from "@/testing/sample";
 import { storedValues } from "@/testing/stored";
 
 export const PHONE = {
@@ -42,18 +42,50 @@ export async function capture(page: Page, ...texts: string[]) {
   }
 }
 
-/** Every screen and sheet of the sample, each by its path and the first of a button to press. */
-export const TOUR: Record<string, { path: string; press?: (page: Page) => Locator }> = {
+/** The sample, with enough sparks for search and Select, and some set aside. */
+export const TOURED: Backup = {
+  ...SAMPLE,
+  sparks: [
+    ...sparksOf("Film tip: Perfect Days", "Renew the passport", "Floss", "Buy stamps").sparks.map(
+      (spark, index) => ({
+        ...spark,
+        id: `more-${index}`,
+        ...[{ asideAt: spark.createdAt }, { asideAt: spark.createdAt, backOn: "2027-01-11" }][
+          index
+        ],
+      }),
+    ),
+    ...SAMPLE.sparks,
+    { ...SAMPLE.sparks.at(-1)!, id: "last", text: "Dentist on Friday at 3pm, (415) 555-0132" },
+  ],
+};
+
+type Find = (page: Page) => Locator;
+
+// By place and not by name, so that the tour runs in every language.
+const inFirstRow =
+  (index: number): Find =>
+  (page) =>
+    shown(page, "spark-row").first().getByRole("button").nth(index);
+const inMain =
+  (index: number): Find =>
+  (page) =>
+    page.getByRole("main").getByRole("button").nth(index);
+const lastInSheet: Find = (page) => page.getByRole("dialog").getByRole("button").last();
+const selecting = [inMain(2), (page: Page) => page.getByRole("checkbox").first()];
+
+/** Every screen and sheet, each by its path and the buttons that lead to it. */
+export const TOUR: Record<string, { path: string; press?: Find[] }> = {
   home: { path: "/" },
   inbox: { path: "/sparks" },
-  chooser: {
-    path: "/sparks",
-    press: (page) => shown(page, "spark-row").getByRole("button").nth(1),
-  },
-  rewording: {
-    path: "/sparks",
-    press: (page) => shown(page, "spark-row").getByRole("button").first(),
-  },
+  opened: { path: "/sparks", press: [inFirstRow(0)] },
+  "pick-a-day": { path: "/sparks", press: [inFirstRow(0), inFirstRow(-2)] },
+  chooser: { path: "/sparks", press: [inFirstRow(2)] },
+  "new-routine": { path: "/sparks", press: [inFirstRow(2), lastInSheet] },
+  select: { path: "/sparks", press: selecting },
+  later: { path: "/sparks", press: [...selecting, inMain(-3)] },
+  round: { path: "/sparks/sort" },
+  aside: { path: "/sparks/aside" },
   sorted: { path: "/sparks/sorted" },
   picker: { path: "/pick" },
   routines: { path: "/routines" },
@@ -66,17 +98,14 @@ export const TOUR: Record<string, { path: string; press?: (page: Page) => Locato
   keeper: { path: "/keepers/trim-nails" },
   "keeper-editor": { path: "/keepers/edit?id=change-the-sheets" },
   settings: { path: "/settings" },
-  confirm: {
-    path: "/settings",
-    press: (page) => page.getByRole("main").getByRole("button").last(),
-  },
+  confirm: { path: "/settings", press: [inMain(-1)] },
   gone: { path: "/keepers/none" },
 };
 
-export async function visit(page: Page, { path, press }: (typeof TOUR)[string]) {
+export async function visit(page: Page, { path, press = [] }: (typeof TOUR)[string]) {
   await page.goto(path);
   await page.getByRole("heading", { level: 1 }).waitFor();
-  await press?.(page).click();
+  for (const find of press) await find(page).press("Space");
   await page.evaluate(() => document.fonts.ready);
 }
 

@@ -3,7 +3,10 @@ import { readFile } from "node:fs/promises";
 import { test as base, expect, type Locator, type Page } from "@playwright/test";
 
 import type { Backup } from "@/lib/storage/backup";
+import { FakeDisk } from "@/testing/fake-disk";
+import { Phone } from "@/testing/phone";
 import { backupOf, SAMPLE_NOW } from "@/testing/sample";
+import { rowsOf } from "@/testing/world";
 
 import { button, store } from "./drive";
 
@@ -15,7 +18,12 @@ export const test = base.extend({
     const errors: string[] = [];
     page.on("pageerror", (error) => errors.push(error.message));
     page.on("console", (message) => message.type() === "error" && errors.push(message.text()));
+    // The test clock would stamp each event as it is handled, and not as it happened.
+    await page
+      .context()
+      .addInitScript("realStamp = Object.getOwnPropertyDescriptor(Event.prototype, 'timeStamp')");
     await page.clock.install({ time: SAMPLE_NOW });
+    await page.addInitScript("Object.defineProperty(Event.prototype, 'timeStamp', realStamp)");
     await run(page);
     expect(errors).toEqual([]);
   },
@@ -41,6 +49,13 @@ export async function exported(page: Page): Promise<Backup> {
     button(page, "Export backup").click(),
   ]);
   return JSON.parse(await readFile(await download.path(), "utf8"));
+}
+
+/** What is stored, read without leaving the screen. */
+export async function storedRows(page: Page) {
+  const phone = new Phone("web");
+  phone.disk = new FakeDisk("web", await page.evaluate(() => Object.entries<string>(localStorage)));
+  return rowsOf((await phone.start()).ledger.data());
 }
 
 export async function chooseBackup(page: Page, contents: string) {

@@ -67,7 +67,7 @@ test("with permission denied the banner shows, and a med can still be saved", as
   await expect(text(page, "Couldn't save, try again")).toBeVisible();
   await expect(page.getByLabel("Name")).toHaveValue("Vitamin D");
   await mend();
-  await button(page, "Save").click();
+  await button(page, "Save").press("Enter");
   await expect(text(page, "Next: Tomorrow, 9:00 AM")).toBeVisible();
   expect((await exported(page)).meds).toMatchObject([{ name: "Vitamin D", times: ["09:00"] }]);
 });
@@ -92,6 +92,7 @@ test("while the page is open a dose notifies at its time, and Taken closes that"
   await page.getByLabel("Time 1").fill("09:35");
   await button(page, "Save").click();
   await tab(page, "Home").click();
+  await page.clock.runFor(1000);
   await page.clock.fastForward(5 * MINUTE);
   await expect(shown(page, "due-dose")).toContainText("Vitamin D");
   await expect.poll(open).toEqual(["Vitamin D"]);

@@ -1,6 +1,6 @@
 import { routineOf } from "@/testing/sample";
 
-import { button, shown, text } from "./drive";
+import { button, shown, tab, text } from "./drive";
 import { drag, expect, openWith, test } from "./fixtures";
 
 test("a routine is typed with Enter between steps, run, started fresh and finished", async ({
@@ -51,12 +51,17 @@ test("steps move by drag or buttons, go by swipe or button, and keep their ticks
 test("a routine needs a step, and the browser's back asks before dropping an edit", async ({
   page,
 }) => {
-  await openWith(page, routineOf("Morning", ["a"]), "/routines/morning");
+  await openWith(page, routineOf("Morning", ["a"]));
+  await tab(page, "Routines").click();
+  await shown(page, "routine-card").click();
   await button(page, "Edit").click();
   await button(page, "Remove: Step 1").click();
   await button(page, "Save").click();
   await expect(page.getByRole("alert")).toHaveText("A routine has 1 to 20 steps.");
-  await page.goBack();
+  await page.evaluate(() => history.back());
+  await button(page, "Keep editing").click();
+  await expect(page).toHaveURL(/routines\/edit/);
+  await page.evaluate(() => history.back());
   await button(page, "Discard").click();
   await expect(page.getByRole("checkbox")).toHaveAccessibleName("a");
 });

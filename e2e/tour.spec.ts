@@ -1,9 +1,9 @@
 import { AxeBuilder } from "@axe-core/playwright";
 import type { Page } from "@playwright/test";
 
-import { backupOf, SAMPLE } from "@/testing/sample";
+import { backupOf } from "@/testing/sample";
 
-import { button, doubleTextSize, store, TOUR, visit } from "./drive";
+import { button, doubleTextSize, store, TOUR, TOURED, visit } from "./drive";
 import { expect, test } from "./fixtures";
 
 async function expectAccessible(page: Page, screen: string) {
@@ -20,17 +20,18 @@ async function expectAccessible(page: Page, screen: string) {
 const layoutFaults = (page: Page) =>
   page.evaluate(() => {
     const visible = (selector: string) =>
-      [...document.querySelectorAll<HTMLElement>(selector)].filter((one) => one.checkVisibility());
+      [...document.querySelectorAll<HTMLElement>(selector)].filter(
+        (one) => one.checkVisibility() && !one.closest("[aria-hidden]"),
+      );
     const small = visible(
       "button, input, textarea, [role=tab], [role=checkbox], [role=radio], [role=switch]",
     ).filter((one) => Math.min(one.offsetWidth, one.offsetHeight) < 48);
     const cut = visible("[dir=auto]").filter((one) => {
       const { left, right } = one.getBoundingClientRect();
       return (
-        !one.closest("[aria-hidden]") &&
-        (left < -1 ||
-          right > innerWidth + 1 ||
-          (!one.matches("input") && one.scrollWidth > one.clientWidth + 1))
+        left < -1 ||
+        right > innerWidth + 1 ||
+        (!one.matches("input") && one.scrollWidth > one.clientWidth + 1)
       );
     });
     return [...small, ...cut].map((one) => one.ariaLabel ?? one.textContent);
@@ -41,7 +42,7 @@ for (const colorScheme of ["light", "dark"] as const) {
     test.use({ colorScheme, reducedMotion: "reduce" });
 
     test("axe finds nothing on any screen", async ({ page }) => {
-      await store(page, SAMPLE);
+      await store(page, TOURED);
       for (const [name, stop] of Object.entries(TOUR)) {
         await visit(page, stop);
         await expectAccessible(page, name);
@@ -53,6 +54,8 @@ for (const colorScheme of ["light", "dark"] as const) {
         "/",
         "/sparks",
         "/sparks/sorted",
+        "/sparks/aside",
+        "/sparks/sort",
         "/routines",
         "/meds",
         "/keepers",
@@ -61,8 +64,8 @@ for (const colorScheme of ["light", "dark"] as const) {
         await visit(page, { path });
         await expectAccessible(page, `empty ${path}`);
       }
-      await store(page, SAMPLE);
-      await visit(page, { path: "/", press: () => button(page, "Clear") });
+      await store(page, TOURED);
+      await visit(page, { path: "/", press: [() => button(page, "Clear")] });
       await expectAccessible(page, "toast");
       await page.goto("/metadata.json");
       await page.evaluate(() => localStorage.setItem("daily-do:root", "{"));
@@ -78,7 +81,7 @@ for (const locale of ["en", "es", "zh"]) {
     page,
   }) => {
     await page.setViewportSize({ width: 320, height: 640 });
-    await store(page, { ...SAMPLE, settings: { ...backupOf().settings, locale } });
+    await store(page, { ...TOURED, settings: { ...backupOf().settings, locale } });
     for (const [name, stop] of Object.entries(TOUR)) {
       await visit(page, stop);
       await doubleTextSize(page);
@@ -95,13 +98,13 @@ test("a tour of every screen asks for nothing beyond the app's own files", async
   page.on("request", (request) =>
     requests.push(`${request.method()} ${new URL(request.url()).origin}`),
   );
-  await store(page, SAMPLE);
+  await store(page, TOURED);
   for (const stop of Object.values(TOUR)) await visit(page, stop);
   expect([...new Set(requests)]).toEqual([`GET ${baseURL}`]);
 });
 
 test("a sheet rises into place, and under reduced motion it is simply there", async ({ page }) => {
-  await store(page, SAMPLE);
+  await store(page, TOURED);
   for (const [reducedMotion, doesMove] of [
     ["no-preference", true],
     ["reduce", false],

@@ -5,6 +5,7 @@ const light = {
   page: "#E9ECE7",
   panel: "#F9FAF7",
   card: "#FFFFFF",
+  well: "#ECEFEA",
   accent: "#2C5745",
   accentHeld: "#214635",
   onAccent: "#FFFFFF",
@@ -32,6 +33,7 @@ const dark: Palette = {
   page: "#101512",
   panel: "#161C18",
   card: "#1D2520",
+  well: "#222B25",
   accent: "#93C9AC",
   accentHeld: "#7BB596",
   onAccent: "#0D2117",
@@ -40,14 +42,14 @@ const dark: Palette = {
   quiet: "#A3AFA5",
   line: "#2C3730",
   strongLine: "#47564C",
-  warm: "#2B2617",
-  warmLine: "#8A7338",
-  warmInk: "#E6CC8F",
+  warm: "#1D2520",
+  warmLine: "#D9B769",
+  warmInk: "#F0D28C",
   danger: "#FF9D92",
   dangerTint: "#3B1F1C",
-  toast: "#E2EAE2",
-  onToast: "#161B18",
-  toastAction: "#214635",
+  toast: "#36443B",
+  onToast: "#E9EEE8",
+  toastAction: "#A9DCC0",
   scrim: "rgba(0, 0, 0, 0.6)",
   cardShadow: "0 3px 10px rgba(0, 0, 0, 0.18)",
   floatShadow: "0 2px 6px rgba(0, 0, 0, 0.5)",
@@ -56,7 +58,7 @@ const dark: Palette = {
 export const PALETTES = { light, dark };
 
 export const gap = { xs: 4, s: 8, m: 12, l: 16, xl: 24, xxl: 32 } as const;
-export const corner = { s: 8, m: 12, l: 20, pill: 999 } as const;
+export const corner = { s: 8, m: 12, l: 20, xl: 28, pill: 999 } as const;
 
 /** The least size of anything that can be tapped. */
 export const TARGET = 48;
@@ -72,6 +74,7 @@ export const lettering = {
   title: { fontFamily, fontSize: 30, lineHeight: 36, fontWeight: "700" },
   lead: { fontFamily, fontSize: 22, lineHeight: 28, fontWeight: "700" },
   section: { fontFamily, fontSize: 16, lineHeight: 22, fontWeight: "700" },
+  spark: { fontFamily, fontSize: 18, lineHeight: 24, fontWeight: "400" },
   strong: { fontFamily, fontSize: 16, lineHeight: 24, fontWeight: "600" },
   body: { fontFamily, fontSize: 16, lineHeight: 24, fontWeight: "400" },
   label: { fontFamily, fontSize: 13, lineHeight: 18, fontWeight: "600" },

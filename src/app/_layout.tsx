@@ -1,11 +1,12 @@
 import { useEffect } from "react";
 
+import { preloadWordReaders } from "@/components/platform/word-readers";
 import { AppShell } from "@/components/shell/AppShell";
 import { PlainStack } from "@/components/shell/PlainStack";
 import { Providers } from "@/components/shell/Providers";
 import { RouteWatcher } from "@/components/shell/RouteWatcher";
 import { usePhase } from "@/lib/store";
-import { Deferred, preloadFormScreens } from "@/screens/Deferred";
+import { Deferred, preloadScreens } from "@/screens/Deferred";
 
 export { CrashScreen as ErrorBoundary } from "@/screens/CrashScreen";
 
@@ -13,7 +14,8 @@ const MODALS = ["pick", "dose", "routines/edit", "meds/edit", "keepers/edit"];
 
 export default function RootLayout() {
   const phase = usePhase();
-  useEffect(() => preloadFormScreens(), []);
+  useEffect(() => preloadScreens(), []);
+  useEffect(() => preloadWordReaders(), []);
   return (
     <Providers>
       <AppShell>

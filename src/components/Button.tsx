@@ -22,17 +22,35 @@ type Props = TapProps & {
   icon?: IconName;
   look?: keyof typeof INKS;
   small?: boolean;
+  /** A main action under the thumb, which takes the room that its row has. */
+  large?: boolean;
 };
 
 const nameOf = (label: string, about?: string) => (about ? `${label}: ${about}` : label);
 
-export function Button({ label, about, icon, look = "plain", small, style, ...rest }: Props) {
+export function Button({
+  label,
+  about,
+  icon,
+  look = "plain",
+  small,
+  large,
+  style,
+  ...rest
+}: Props) {
   const styles = useStyles();
   return (
     <Tap
       {...rest}
       aria-label={nameOf(label, about)}
-      style={[styles.button, styles[look], small && styles.small, style]}
+      style={[
+        styles.button,
+        styles[look],
+        small && styles.small,
+        large && styles.large,
+        large,
+        style,
+      ]}
       heldStyle={look === "solid" ? styles.solidHeld : undefined}
     >
       {icon && <Icon name={icon} size={small ? 16 : 20} ink={INKS[look]} />}
@@ -43,7 +61,7 @@ export function Button({ label, about, icon, look = "plain", small, style, ...re
   );
 }
 
-type RoundProps = Omit<Props, "look" | "small"> & {
+type RoundProps = Omit<Props, "look" | "small" | "large"> & {
   icon: IconName;
   look?: "solid" | "quiet" | "ink";
 };
@@ -75,6 +93,7 @@ const useStyles = themed((palette) => ({
     paddingVertical: gap.xs,
   },
   small: { gap: gap.xs, paddingHorizontal: gap.s },
+  large: { flexGrow: 1, minWidth: "33%", minHeight: 56, paddingHorizontal: gap.m },
   label: { textAlign: "center" },
   solid: { backgroundColor: palette.accent, paddingHorizontal: gap.xl },
   solidHeld: { backgroundColor: palette.accentHeld },

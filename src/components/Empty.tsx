@@ -15,7 +15,7 @@ type Props = {
   icon: IconName;
   title: string;
   body?: string;
-  level?: 1;
+  level?: 1 | 2;
   children?: ReactNode;
   ref?: Ref<View>;
 };
@@ -42,11 +42,11 @@ export function Empty({ icon, title, body, level, children, ref }: Props) {
   );
 }
 
-function Message(props: Props) {
+export function Message(props: Props) {
   const styles = useStyles();
   return (
     <ScrollView contentContainerStyle={styles.whole}>
-      <Empty {...props} level={1} />
+      <Empty level={1} {...props} />
     </ScrollView>
   );
 }

@@ -10,7 +10,6 @@ export const WINDOWED = {
   maxToRenderPerBatch: 6,
   windowSize: 5,
   keyboardShouldPersistTaps: "handled",
-  automaticallyAdjustKeyboardInsets: true,
   // Android would otherwise detach a focused field as the keyboard opens.
   removeClippedSubviews: false,
 } as const;

@@ -6,7 +6,7 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { COLUMN, themed } from "@/theme";
 
 import { KeyboardFrame } from "./platform/KeyboardFrame";
-import { ToastHost } from "./ToastHost";
+import { ToastHost, type ToastMode } from "./ToastHost";
 
 type FrameProps = {
   bar?: ReactNode;
@@ -14,8 +14,9 @@ type FrameProps = {
   dock?: ReactNode;
   /** The tab bar already keeps it clear of the home bar. */
   inTabs?: boolean;
-  /** The lighter ground of editors. */
+  /** The lighter ground of editors and flat lists. */
   flat?: boolean;
+  toasts?: ToastMode;
   children: ReactNode;
 };
 
@@ -25,6 +26,7 @@ export function Frame({
   dock,
   inTabs,
   flat,
+  toasts,
   children,
   isInView = true,
 }: FrameProps & { isInView?: boolean }) {
@@ -42,7 +44,7 @@ export function Frame({
         {bar}
         <View style={styles.content}>
           {children}
-          {isInView && <ToastHost />}
+          {isInView && <ToastHost mode={toasts} />}
         </View>
         {dock}
       </View>

@@ -7,9 +7,9 @@ import { COLUMN, corner, gap, themed } from "@/theme";
 
 import { RoundButton } from "./Button";
 import { closeSheet, registerSheet } from "./close-sheet";
+import { counts } from "./double-tap";
 import { useRise } from "./motion";
 import { KeyboardFrame } from "./platform/KeyboardFrame";
-import { Tap } from "./Tap";
 import { Text } from "./Text";
 import { ToastHost } from "./ToastHost";
 
@@ -61,14 +61,13 @@ export function Sheet({ title, onClosed, hasCancel, children }: Props) {
     >
       <KeyboardFrame style={styles.scrim}>
         <View style={[styles.above, { marginTop: top }]}>
-          <Tap
-            aria-hidden
-            role="none"
-            tabIndex={-1}
-            onPress={close}
+          <View
+            testID="sheet-scrim"
             style={StyleSheet.absoluteFill}
+            onStartShouldSetResponder={() => true}
+            onResponderRelease={(event) => counts(event) && close()}
           />
-          <ToastHost errorsOnly />
+          <ToastHost mode="errorsOnly" />
         </View>
         <Animated.View
           onAccessibilityEscape={close}

@@ -14,12 +14,16 @@ import { Text } from "./Text";
 /** Each screen and sheet has a place for toasts. The one that mounted last shows them. */
 const useHosts = create<string[]>(() => []);
 
-export function ToastHost({ errorsOnly = false }) {
+/** `quiet` is for a screen that keeps room for its toasts, and `errorsOnly` for one that others would confuse. */
+export type ToastMode = "quiet" | "errorsOnly";
+
+export function ToastHost({ mode }: { mode?: ToastMode }) {
   const id = useId();
   const styles = useStyles();
   const reduced = useReducedMotion();
   const isOnTop = useHosts((hosts) => hosts.at(-1) === id);
-  const hasToast = useToast((toast) => !!toast && (!errorsOnly || !!toast.isError)) && isOnTop;
+  const hasToast =
+    useToast((toast) => !!toast && (mode !== "errorsOnly" || !!toast.isError)) && isOnTop;
 
   useEffect(() => {
     useHosts.setState((hosts) => [...hosts, id], true);
@@ -27,8 +31,8 @@ export function ToastHost({ errorsOnly = false }) {
   }, [id]);
 
   useEffect(() => {
-    if (hasToast) Toast.show({ type: "current" });
-  }, [hasToast]);
+    if (hasToast) Toast.show({ type: mode === "quiet" ? "quiet" : "floating" });
+  }, [hasToast, mode]);
 
   return (
     <View role="status" style={styles.host}>
@@ -47,30 +51,35 @@ export function ToastHost({ errorsOnly = false }) {
   );
 }
 
-const LOOKS = { current: () => <CurrentToast /> };
+const LOOKS = { floating: () => <CurrentToast />, quiet: () => <CurrentToast quiet /> };
 
-function CurrentToast() {
+function CurrentToast({ quiet = false }) {
   const t = useT();
   const styles = useStyles();
   const toast = useToast((current) => current);
   if (!toast) return null;
   const { hold, hideLater } = actions.toasts;
+  const isQuiet = quiet && !toast.isError;
   return (
-    <View testID="toast" style={styles.toast}>
+    <View testID="toast" style={[styles.toast, !isQuiet && styles.floating]}>
       {toast.isError && <Icon name="alert-circle-outline" ink="onToast" />}
       <View style={styles.words}>
-        <Text kind="strong" ink="onToast">
+        <Text kind={isQuiet ? "label" : "strong"} ink={isQuiet ? "ink" : "onToast"}>
           {toast.title}
         </Text>
         {toast.detail && (
-          <Text kind="note" ink="onToast" numberOfLines={4}>
+          <Text
+            kind="note"
+            ink={isQuiet ? "quiet" : "onToast"}
+            numberOfLines={isQuiet ? 1 : toast.isError ? undefined : 3}
+          >
             {toast.detail}
           </Text>
         )}
       </View>
       {toast.undo && (
         <Tap onPress={toast.undo} onFocus={hold} onBlur={hideLater} style={styles.undo}>
-          <Text kind="section" ink="toastAction">
+          <Text kind="section" ink={isQuiet ? "accent" : "toastAction"}>
             {t("toast.undo")}
           </Text>
         </Tap>
@@ -92,13 +101,18 @@ const useStyles = themed((palette) => ({
     alignSelf: "stretch",
     flexDirection: "row",
     alignItems: "center",
-    gap: gap.m,
+    flexWrap: "wrap",
+    justifyContent: "flex-end",
+    alignContent: "center",
+    columnGap: gap.m,
     minHeight: 56,
     paddingHorizontal: gap.l,
+  },
+  floating: {
     borderRadius: corner.m,
     backgroundColor: palette.toast,
     boxShadow: palette.floatShadow,
   },
-  words: { flex: 1, paddingVertical: gap.s },
+  words: { flexGrow: 1, flexShrink: 1, flexBasis: 150, minWidth: 0, paddingVertical: gap.s },
   undo: { alignItems: "center", justifyContent: "center", borderRadius: corner.s },
 }));

@@ -4,7 +4,7 @@ const SAME_SPOT = 32;
 
 /** A touch or a click. A browser gives a click made with the keyboard a `detail` of 0. */
 type Press = {
-  nativeEvent?: { pageX?: number; pageY?: number; detail?: number };
+  nativeEvent?: { pageX?: number; pageY?: number; detail?: number; timestamp?: number };
   timeStamp?: number;
 };
 
@@ -15,8 +15,8 @@ let first: { x: number; y: number; at: number } | undefined;
  * has either just acted or just arrived. Events carry their own time, so a busy moment between the
  * two halves does not part them.
  */
-export function counts({ nativeEvent, timeStamp: at = 0 }: Press = {}) {
-  const { pageX: x, pageY: y, detail } = nativeEvent ?? {};
+export function counts({ nativeEvent, timeStamp = 0 }: Press = {}) {
+  const { pageX: x, pageY: y, detail, timestamp: at = timeStamp } = nativeEvent ?? {};
   if (x === undefined || y === undefined || detail === 0) return true;
   const isSecondHalf =
     first &&
@@ -25,3 +25,6 @@ export function counts({ nativeEvent, timeStamp: at = 0 }: Press = {}) {
   if (!isSecondHalf) first = { x, y, at };
   return !isSecondHalf;
 }
+
+/** Two taps with typing between them are no double tap. */
+export const noteTyping = () => void (first = undefined);

@@ -1,5 +1,8 @@
 import { corner, gap, themed } from "@/theme";
 
+/** A list ends with this, so that its last row can be scrolled clear of a toast. */
+export const TOAST_ROOM = 96;
+
 /** The few shapes that every screen is made of. */
 export const useSurfaces = themed((palette) => ({
   card: {
@@ -18,16 +21,16 @@ export const useSurfaces = themed((palette) => ({
     paddingVertical: gap.m,
   },
   buttons: { flexDirection: "row", flexWrap: "wrap", alignItems: "center", gap: gap.s },
+  chips: { flexDirection: "row", flexWrap: "wrap", columnGap: gap.s },
   ruled: { borderTopWidth: 1, borderTopColor: palette.line },
   fill: { flex: 1, minWidth: 0 },
   padded: { padding: gap.l, gap: gap.m },
   inSheet: { padding: gap.l, paddingTop: gap.xs, gap: gap.m },
-  /** Ends with room for a toast, so the last row can always be scrolled clear of one. */
   scrolled: {
     flexGrow: 1,
     gap: gap.s,
     paddingHorizontal: gap.l,
     paddingTop: gap.xs,
-    paddingBottom: 96,
+    paddingBottom: TOAST_ROOM,
   },
 }));

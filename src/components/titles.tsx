@@ -64,6 +64,15 @@ export function SectionTitle({ children }: { children: string }) {
   );
 }
 
+/** The quiet heading over flat rows. */
+export function ListHeading({ children }: { children: string }) {
+  return (
+    <Text kind="label" ink="quiet" level={2} style={styles.listHeading}>
+      {children}
+    </Text>
+  );
+}
+
 const spread = {
   flexDirection: "row",
   flexWrap: "wrap",
@@ -77,6 +86,7 @@ const styles = StyleSheet.create({
   tabTitle: { ...spread, rowGap: gap.s, minHeight: 76, paddingTop: gap.l, paddingBottom: gap.s },
   bar: { flexDirection: "row", alignItems: "center", padding: gap.s, paddingLeft: gap.xs },
   barWords: { ...spread, flex: 1 },
-  barTitle: { flexGrow: 1, flexBasis: 150 },
+  barTitle: { flexGrow: 1, flexBasis: 110 },
+  listHeading: { paddingHorizontal: gap.l, paddingTop: gap.l, paddingBottom: gap.s },
   section: { marginTop: gap.l },
 });

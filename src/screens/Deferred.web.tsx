@@ -1,30 +1,16 @@
-import { useEffect, useState, type ReactNode } from "react";
+import type { ReactNode } from "react";
 
-import type { FormScreens } from "./Deferred";
+import { chunk } from "@/components/platform/chunk";
 
-const AFTER_START_MS = 1500;
+import type { DeferredScreens } from "./Deferred";
 
-let loaded: FormScreens | undefined;
-const load = async () => (loaded ??= await import("./form-screens"));
+const { preload, useChunk } = chunk(() => import("./deferred-screens"));
 
-/** Loads the form screens once the app is up: starting stays quick, and they open without a wait. */
-export function preloadFormScreens() {
-  const timer = setTimeout(() => load().catch(() => undefined), AFTER_START_MS);
-  return () => clearTimeout(timer);
-}
+export const preloadScreens = preload;
 
-/** Unlike `lazy`, this tries again after a failed load and adds no Suspense delay. */
-export function Deferred({ children }: { children: (screens: FormScreens) => ReactNode }) {
-  const [screens, setScreens] = useState(loaded);
-
-  useEffect(() => {
-    // An error thrown from an update reaches the error screen, which offers "Try again".
-    load().then(setScreens, (error) =>
-      setScreens(() => {
-        throw error;
-      }),
-    );
-  }, []);
-
+export function Deferred({ children }: { children: (screens: DeferredScreens) => ReactNode }) {
+  const { module: screens, error } = useChunk();
+  // The error screen offers "Try again".
+  if (error) throw error;
   return screens && children(screens);
 }

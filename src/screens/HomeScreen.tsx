@@ -5,12 +5,14 @@ import { DueKeepers } from "@/components/keepers/KeeperRow";
 import { DueDoses } from "@/components/meds/DueDoses";
 import { OneThingCard } from "@/components/one-thing/OneThingCard";
 import { Page } from "@/components/Page";
+import { LeftOff } from "@/components/routines/LeftOff";
 import { WhenLoaded } from "@/components/shell/WhenLoaded";
 import { CaptureDock } from "@/components/sparks/CaptureDock";
-import { useSurfaces } from "@/components/surfaces";
+import { TOAST_ROOM, useSurfaces } from "@/components/surfaces";
 import { Text } from "@/components/Text";
 import { TabTitle } from "@/components/titles";
 import { isWelcomedBack } from "@/lib/rules/days-away";
+import { countAllSparks } from "@/lib/rules/spark-lists";
 import { useData, useDay, useFormats, useT } from "@/lib/store";
 import { gap } from "@/theme";
 
@@ -23,6 +25,22 @@ function WelcomeBack() {
       <Icon name="leaf-outline" size={20} />
       <Text kind="strong" ink="accent">
         {t("home.welcome")}
+      </Text>
+    </View>
+  );
+}
+
+/** Just above the field, until there is a spark. */
+function FirstWords() {
+  const t = useT();
+  if (useData((data) => countAllSparks(data.sparks) > 0)) return null;
+  return (
+    <View style={styles.first}>
+      <Text kind="strong" style={styles.centred}>
+        {t("home.whatFor")}
+      </Text>
+      <Text ink="quiet" style={styles.centred}>
+        {t("home.noReset")}
       </Text>
     </View>
   );
@@ -45,7 +63,9 @@ export function HomeScreen() {
           <WelcomeBack />
           <OneThingCard />
           <DueDoses />
+          <LeftOff />
           <DueKeepers />
+          <FirstWords />
         </WhenLoaded>
       </ScrollView>
     </Page>
@@ -53,5 +73,14 @@ export function HomeScreen() {
 }
 
 const styles = StyleSheet.create({
+  first: {
+    flexGrow: 1,
+    justifyContent: "flex-end",
+    gap: gap.xs,
+    paddingHorizontal: gap.xl,
+    paddingTop: gap.xl,
+    marginBottom: gap.xl - TOAST_ROOM,
+  },
+  centred: { textAlign: "center" },
   welcome: { flexDirection: "row", alignItems: "center", gap: gap.s, paddingBottom: gap.s },
 });

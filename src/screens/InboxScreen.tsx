@@ -1,117 +1,131 @@
-import { router, useFocusEffect } from "expo-router";
+import { router } from "expo-router";
 import { useState } from "react";
-import { StyleSheet } from "react-native";
+import { StyleSheet, View } from "react-native";
 
 import { Button } from "@/components/Button";
+import { Chip } from "@/components/Chip";
 import { Page } from "@/components/Page";
-import { RoutineChooser } from "@/components/sparks/RoutineChooser";
-import { useRowFocus } from "@/components/sparks/row-focus";
+import { QuestionSheet, type Sorter } from "@/components/sparks/QuestionSheet";
 import { SelectionDock } from "@/components/sparks/SelectionDock";
-import { SparkRow } from "@/components/sparks/SparkRow";
-import { FoundSparks, SparkSearch, useSparkSearch } from "@/components/sparks/SparkSearch";
-import { useSurfaces } from "@/components/surfaces";
-import { TickRow } from "@/components/TickRow";
+import { SparkList } from "@/components/sparks/SparkList";
+import { SparkSearch } from "@/components/sparks/SparkSearch";
+import { useSparkList } from "@/components/sparks/use-spark-list";
 import { BackBar } from "@/components/titles";
-import type { Spark } from "@/lib/rules/records";
-import { actions, useT } from "@/lib/store";
+import { countSparks, sparkMatcher, topSparks } from "@/lib/rules/spark-lists";
+import { unsortedSparks } from "@/lib/rules/sparks";
+import { actions, useT, useTables } from "@/lib/store";
+import { gap } from "@/theme";
 
-const saveEditOnLeaving = () => () => void actions.rewording.save();
-
-export function InboxScreen() {
+function OtherLists() {
   const t = useT();
-  const surfaces = useSurfaces();
-  const search = useSparkSearch("inbox");
-  const { sparks, applied, isOffered } = search;
-  const focus = useRowFocus(sparks);
-  const [routing, setRouting] = useState<Spark[] | null>(null);
-  const [selection, setSelection] = useState<ReadonlySet<string> | null>(null);
-  useFocusEffect(saveEditOnLeaving);
+  return (
+    <View style={styles.links}>
+      <Button
+        small
+        look="quiet"
+        icon="bookmark-outline"
+        label={t("lists.aside.title")}
+        onPress={() => router.navigate("/sparks/aside")}
+      />
+      <Button
+        small
+        look="quiet"
+        icon="archive-outline"
+        label={t("lists.sorted.title")}
+        onPress={() => router.navigate("/sparks/sorted")}
+      />
+    </View>
+  );
+}
 
-  // What a search hides is not acted on.
-  const selected = selection ? sparks.filter(({ id }) => selection.has(id)) : [];
-  const isAll = selected.length === sparks.length;
+/** `openOn` is the spark that a reminder names. */
+export function InboxScreen({ openOn }: { openOn?: string }) {
+  const t = useT();
+  const data = useTables("sparks");
+  const list = useSparkList("inbox", openOn);
+  const [selection, setSelection] = useState<ReadonlySet<string>>();
 
-  function toggle(id: string) {
-    const next = new Set(selection);
-    if (!next.delete(id)) next.add(id);
-    setSelection(next);
+  const toggle = (id: string) =>
+    setSelection((ids) => {
+      const next = new Set(ids);
+      return next.delete(id) ? next : next.add(id);
+    });
+
+  function toggleSelecting() {
+    list.rows.open();
+    setSelection(selection ? undefined : new Set());
   }
 
-  async function letSelectedGo() {
-    const ids = selected.map(({ id }) => id);
-    if ((await focus.after(ids, actions.sparks.letGo(ids))).saved) setSelection(null);
+  const sort: Sorter = async (ids, change) => {
+    const saved = await list.rows.sort(ids, change);
+    if (saved) setSelection(undefined);
+    return saved;
+  };
+
+  function dockFor(ticked: ReadonlySet<string>) {
+    const ids = unsortedSparks(data, ticked).map(({ id }) => id);
+    const matches = list.query ? sparkMatcher(list.query) : () => true;
+    const unticked = (limit?: number) =>
+      topSparks(data.sparks, "inbox", limit, (spark) => !ticked.has(spark.id) && matches(spark));
+    const isAll = ids.length > 0 && unticked(1).length === 0;
+    return (
+      <SelectionDock
+        count={ids.length}
+        isAll={isAll}
+        onToggleAll={() =>
+          setSelection(new Set(isAll ? [] : [...ids, ...unticked().map(({ id }) => id)]))
+        }
+        onAsk={(about) => list.rows.ask(about, ids)}
+        onRelease={(as) => sort(ids, () => actions.sparks.release(ids, as))}
+      />
+    );
   }
 
-  async function toggleSelecting() {
-    if (selection) setSelection(null);
-    else if (await actions.rewording.save()) setSelection(new Set());
-  }
-
-  const sortedLink = (
-    <Button
-      small
-      look="quiet"
-      label={t("sorted.title")}
-      onPress={() => router.navigate("/sparks/sorted")}
+  const sortAFew = (
+    <Chip
+      isSuggested
+      style={styles.sort}
+      icon="albums-outline"
+      label={t("round.title")}
+      disabled={countSparks(data.sparks, "inbox") === 0}
+      onPress={() => router.navigate("/sparks/sort")}
     />
   );
 
   const bar = (
     <>
-      <BackBar title={t("sparks.title")} backTo="/" action={sortedLink} />
-      {(isOffered || selection) && (
-        <SparkSearch search={search}>
-          <Button
-            label={t(selection ? "common.cancel" : "sparks.select")}
-            onPress={toggleSelecting}
-          />
-        </SparkSearch>
-      )}
+      <BackBar title={t("lists.inbox.title")} backTo="/" action={sortAFew} />
+      <SparkSearch list={list}>
+        <Button
+          small
+          label={t(selection ? "common.cancel" : "sparks.select")}
+          onPress={toggleSelecting}
+        />
+      </SparkSearch>
     </>
   );
 
-  const dock = selection && (
-    <SelectionDock
-      count={selected.length}
-      isAll={isAll}
-      onToggleAll={() => setSelection(new Set(isAll ? [] : sparks.map(({ id }) => id)))}
-      onRoute={() => setRouting(selected)}
-      onLetGo={letSelectedGo}
-    />
-  );
-
   return (
-    <Page inTabs bar={bar} dock={dock}>
-      <FoundSparks
-        query={applied}
-        sparks={sparks}
-        focus={focus}
-        renderRow={(item) =>
-          selection ? (
-            <TickRow
-              testID="spark-row"
-              text={item.text}
-              ticked={selection.has(item.id)}
-              onPress={() => toggle(item.id)}
-              style={[surfaces.card, styles.selectable]}
-            />
-          ) : (
-            <SparkRow spark={item} focus={focus} onRoute={setRouting} />
-          )
-        }
-        empty={{ icon: "sparkles-outline", title: t("sparks.empty") }}
+    <Page inTabs flat bar={bar} dock={selection && dockFor(selection)}>
+      <SparkList
+        list={list}
+        header={<OtherLists />}
+        selection={selection && { ids: selection, toggle }}
       />
-      {routing && (
-        <RoutineChooser
-          sparks={routing}
-          focus={focus}
-          onClosed={() => setRouting(null)}
-          onRouted={() => setSelection(null)}
-        />
+      {list.question && (
+        <QuestionSheet question={list.question} onSort={sort} onClosed={list.answered} />
       )}
     </Page>
   );
 }
 
-// As tall as a row with its actions, so the list keeps its place when Select starts and ends.
-const styles = StyleSheet.create({ selectable: { paddingVertical: 36 } });
+const styles = StyleSheet.create({
+  sort: { marginRight: gap.s },
+  links: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    columnGap: gap.s,
+    paddingHorizontal: gap.s,
+    marginBottom: -gap.s,
+  },
+});

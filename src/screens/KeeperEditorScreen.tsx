@@ -1,36 +1,20 @@
-import { valibotResolver } from "@hookform/resolvers/valibot";
-import { useController, useForm, useFormState, type Control } from "react-hook-form";
-import { StyleSheet, View } from "react-native";
+import { useController, type Control } from "react-hook-form";
+import { Keyboard, StyleSheet } from "react-native";
 
-import { RoundButton } from "@/components/Button";
 import { Chips } from "@/components/forms/Chips";
-import {
-  DeleteRow,
-  Editor,
-  EditorScroll,
-  EditorSection,
-  useEditor,
-} from "@/components/forms/Editor";
+import { DeleteRow, Editor, EditorScroll, EditorSection } from "@/components/forms/Editor";
 import type { EditorProps } from "@/components/forms/EditorRoute";
-import { FlawLine } from "@/components/forms/Field";
 import { FormField } from "@/components/forms/FormField";
-import { WhenInput } from "@/components/platform/WhenInput";
-import { useSurfaces } from "@/components/surfaces";
-import { Text } from "@/components/Text";
+import { useEditor } from "@/components/forms/use-editor";
+import { WhenField } from "@/components/forms/WhenField";
+import { useWordReaders } from "@/components/platform/word-readers";
 import { keeperForm, type KeeperFields, type KeeperForm } from "@/lib/rules/forms";
 import { LIMITS } from "@/lib/rules/limits";
 import type { Keeper } from "@/lib/rules/records";
-import { actions, useDay, useT } from "@/lib/store";
+import { rowById } from "@/lib/rules/table";
+import { actions, useData, useDay, useT } from "@/lib/store";
 
 const UNITS = ["day", "week", "month", "year"] as const;
-
-const NEW_KEEPER: KeeperForm = {
-  title: "",
-  intervalCount: 1,
-  intervalUnit: "week",
-  lastDoneAt: null,
-  reminderTime: null,
-};
 
 type OptionalProps = {
   control: Control<KeeperFields, unknown, KeeperForm>;
@@ -39,66 +23,59 @@ type OptionalProps = {
 
 function OptionalWhen({ control, name }: OptionalProps) {
   const t = useT();
-  const surfaces = useSurfaces();
   const { today } = useDay();
   const { field, fieldState } = useController({ control, name });
-  const label = t(`keepers.${name}`);
   const kind =
     name === "lastDoneAt"
       ? ({ mode: "date", suggested: today, latest: today } as const)
       : ({ mode: "time", suggested: "09:00" } as const);
   return (
-    <EditorSection title={label}>
-      <View style={surfaces.buttons}>
-        <WhenInput {...kind} label={label} value={field.value} onChange={field.onChange} />
-        {field.value && (
-          <RoundButton
-            look="quiet"
-            icon="close"
-            label={t("common.remove")}
-            about={label}
-            onPress={() => field.onChange(null)}
-          />
-        )}
-      </View>
-      <FlawLine flaw={fieldState.error?.message} />
-      <Text kind="note" ink="quiet">
-        {t(`keepers.${name}Hint`)}
-      </Text>
+    <EditorSection>
+      <WhenField
+        {...kind}
+        optional
+        label={t(`keepers.${name}`)}
+        hint={t(`keepers.${name}Hint`)}
+        value={field.value}
+        onChange={field.onChange}
+        flaw={fieldState.error?.message}
+      />
     </EditorSection>
   );
 }
 
-export function KeeperEditorScreen({ id, record }: EditorProps<Keeper>) {
+export function KeeperEditorScreen(props: EditorProps<Keeper>) {
+  const { id, record, sparkId } = props;
   const t = useT();
   const { today } = useDay();
-  const { title, intervalCount, intervalUnit, lastDoneAt, reminderTime } = record ?? NEW_KEEPER;
-  const { control, handleSubmit } = useForm({
-    defaultValues: {
-      title,
-      intervalCount: String(intervalCount),
-      intervalUnit,
-      lastDoneAt,
-      reminderTime,
-    },
-    resolver: valibotResolver(keeperForm(today)),
-  });
-  const { isDirty } = useFormState({ control });
+  const spark = useData((data) => rowById(data.sparks, sparkId));
+  const readers = useWordReaders();
+  const every = spark && readers?.namedInterval(spark.text);
+  const saved: KeeperFields = {
+    title: record?.title ?? spark?.text ?? "",
+    intervalCount: String(record?.intervalCount ?? every?.count ?? 1),
+    intervalUnit: record?.intervalUnit ?? every?.unit ?? "week",
+    lastDoneAt: record?.lastDoneAt ?? null,
+    reminderTime: record?.reminderTime ?? null,
+  };
+  const { form, saveWith, deleteWith } = useEditor(props, saved, keeperForm(today));
+  const { control } = form;
   const { field: unit } = useController({ control, name: "intervalUnit" });
-  const editing = useEditor("/keepers", isDirty);
 
   return (
     <Editor
-      editing={editing}
+      {...props}
       title={t(record ? "keepers.edit" : "keepers.new")}
-      onSave={handleSubmit((form) => editing.finish(actions.keepers.save(id, form)))}
+      onSave={saveWith((values) => actions.keepers.save(id, values, spark?.id))}
     >
       <EditorScroll>
         <EditorSection>
           <FormField
             control={control}
             name="title"
-            autoFocus={!record}
+            multiline
+            autoFocus={!saved.title}
+            onEnter={Keyboard.dismiss}
             label={t("keepers.title")}
             limit={LIMITS.keeperTitle}
           />
@@ -124,11 +101,10 @@ export function KeeperEditorScreen({ id, record }: EditorProps<Keeper>) {
         <OptionalWhen control={control} name="reminderTime" />
         {record && (
           <DeleteRow
-            editing={editing}
             label={t("keepers.delete")}
             name={record.title}
             body={t("keepers.deleteBody")}
-            remove={() => actions.keepers.remove(id)}
+            onDelete={deleteWith(actions.keepers.remove)}
           />
         )}
       </EditorScroll>

@@ -1,16 +1,10 @@
-import { valibotResolver } from "@hookform/resolvers/valibot";
-import { useController, useForm, useFormState } from "react-hook-form";
+import { useController } from "react-hook-form";
 
-import {
-  DeleteRow,
-  Editor,
-  EditorScroll,
-  EditorSection,
-  useEditor,
-} from "@/components/forms/Editor";
+import { DeleteRow, Editor, EditorScroll, EditorSection } from "@/components/forms/Editor";
 import type { EditorProps } from "@/components/forms/EditorRoute";
 import { FormField } from "@/components/forms/FormField";
 import { Toggle } from "@/components/forms/Toggle";
+import { useEditor } from "@/components/forms/use-editor";
 import { DaysFields, TimesFields, USUAL_TIMES } from "@/components/meds/ScheduleFields";
 import { medForm, type MedForm } from "@/lib/rules/forms";
 import { LIMITS } from "@/lib/rules/limits";
@@ -26,24 +20,23 @@ const NEW_MED: MedForm = {
   active: true,
 };
 
-export function MedEditorScreen({ id, record }: EditorProps<Med>) {
+export function MedEditorScreen(props: EditorProps<Med>) {
+  const { id, record } = props;
   const t = useT();
   const { name, note, scheduleType, times, weekdays, active } = record ?? NEW_MED;
-  const { control, handleSubmit } = useForm({
-    defaultValues: { name, note, scheduleType, times, weekdays, active },
-    resolver: valibotResolver(medForm),
-    // Otherwise the weekday check waits until every other field is right.
-    criteriaMode: "all",
-  });
-  const { isDirty } = useFormState({ control });
+  const { form, saveWith, deleteWith } = useEditor(
+    props,
+    { name, note, scheduleType, times, weekdays, active },
+    medForm,
+  );
+  const { control } = form;
   const { field: isActive } = useController({ control, name: "active" });
-  const editing = useEditor("/meds", isDirty);
 
   return (
     <Editor
-      editing={editing}
+      {...props}
       title={t(record ? "meds.edit" : "meds.new")}
-      onSave={handleSubmit((form) => editing.finish(actions.meds.save(id, form)))}
+      onSave={saveWith((values) => actions.meds.save(id, values))}
     >
       <EditorScroll>
         <EditorSection>
@@ -73,11 +66,10 @@ export function MedEditorScreen({ id, record }: EditorProps<Med>) {
         />
         {record && (
           <DeleteRow
-            editing={editing}
             label={t("meds.delete")}
             name={record.name}
             body={t("meds.deleteBody")}
-            remove={() => actions.meds.remove(id)}
+            onDelete={deleteWith(actions.meds.remove)}
           />
         )}
       </EditorScroll>

@@ -1,64 +1,63 @@
-import { valibotResolver } from "@hookform/resolvers/valibot";
 import { useState } from "react";
-import { useFieldArray, useForm, useFormState } from "react-hook-form";
+import { useFieldArray, useFormState } from "react-hook-form";
 import { View } from "react-native";
 
 import { Button } from "@/components/Button";
-import { DeleteRow, Editor, EditorSection, useEditor } from "@/components/forms/Editor";
+import { DeleteRow, Editor, EditorSection } from "@/components/forms/Editor";
 import type { EditorProps } from "@/components/forms/EditorRoute";
 import { FlawLine } from "@/components/forms/Field";
 import { FormField } from "@/components/forms/FormField";
+import { useEditor } from "@/components/forms/use-editor";
 import { DragList } from "@/components/platform/DragList";
 import { StepField } from "@/components/routines/StepField";
 import { useSurfaces } from "@/components/surfaces";
 import { Text } from "@/components/Text";
 import { routineForm, type RoutineForm } from "@/lib/rules/forms";
 import { LIMITS } from "@/lib/rules/limits";
-import type { Routine, RoutineStep } from "@/lib/rules/records";
+import type { Routine } from "@/lib/rules/records";
 import { stepsOf } from "@/lib/rules/routines";
 import { actions, useData, useT } from "@/lib/store";
 
-const newStep = () => ({ id: actions.newId(), text: "", isNew: true });
+const newStep = (text: string) => ({ id: actions.newId(), text, isNew: true });
 
-function valuesOf(routine: Routine | undefined, steps: readonly RoutineStep[]): RoutineForm {
-  if (!routine) return { name: "", steps: [newStep()] };
-  return { name: routine.name, steps: steps.map(({ id, text }) => ({ id, text, isNew: false })) };
-}
-
-export function RoutineEditorScreen({ id, record }: EditorProps<Routine>) {
+export function RoutineEditorScreen(props: EditorProps<Routine>) {
+  const { id, record } = props;
   const t = useT();
   const surfaces = useSurfaces();
   const steps = useData((data) => stepsOf(data.routineSteps, id));
-  const [defaultValues] = useState(() => valuesOf(record, steps));
-  const { control, handleSubmit, setFocus } = useForm({
-    defaultValues,
-    resolver: valibotResolver(routineForm),
-  });
-  const { isDirty, errors } = useFormState({ control });
-  const { fields, append, move, remove } = useFieldArray({
+  const saved: RoutineForm = record
+    ? {
+        name: record.name,
+        steps: steps.map((step) => ({ id: step.id, text: step.text, isNew: false })),
+      }
+    : { name: "", steps: [{ id: `${id}-1`, text: "", isNew: true }] };
+  const { form, saveWith, deleteWith } = useEditor(props, saved, routineForm);
+  const { control, setFocus } = form;
+  const { errors } = useFormState({ control });
+  const { fields, insert, move, remove } = useFieldArray({
     control,
     name: "steps",
     keyName: "key",
   });
   const [addedId, setAddedId] = useState<string>();
-  const editing = useEditor("/routines", isDirty);
   const isFull = fields.length >= LIMITS.steps;
 
-  function addStep() {
-    if (isFull) return;
-    const step = newStep();
-    setAddedId(step.id);
-    append(step, { shouldFocus: false });
+  function addSteps(index: number, texts: string[]) {
+    const added = texts.map(newStep);
+    setAddedId(added.at(-1)?.id);
+    insert(index, added, { shouldFocus: false });
   }
+
+  const addStep = () => !isFull && addSteps(fields.length, [""]);
 
   const goToStep = (index: number) =>
     index < fields.length ? setFocus(`steps.${index}.text`) : addStep();
 
   return (
     <Editor
-      editing={editing}
+      {...props}
       title={t(record ? "routines.edit" : "routines.new")}
-      onSave={handleSubmit((form) => editing.finish(actions.routines.save(id, form)))}
+      onSave={saveWith((values) => actions.routines.save(id, values))}
     >
       <DragList
         rows={fields}
@@ -72,6 +71,7 @@ export function RoutineEditorScreen({ id, record }: EditorProps<Routine>) {
             autoFocus={step.id === addedId}
             onMove={move}
             onRemove={remove}
+            onMoreSteps={(texts) => addSteps(index + 1, texts)}
             onEnter={() => goToStep(index + 1)}
           />
         )}
@@ -94,11 +94,20 @@ export function RoutineEditorScreen({ id, record }: EditorProps<Routine>) {
         footer={
           <>
             <EditorSection>
-              <FlawLine flaw={(errors.steps?.root ?? errors.steps)?.message} limit={LIMITS.steps} />
+              <FlawLine
+                flaw={
+                  fields.length > LIMITS.steps
+                    ? "stepCount"
+                    : (errors.steps?.root ?? errors.steps)?.message
+                }
+                limit={LIMITS.steps}
+              />
               {isFull ? (
-                <Text kind="note" ink="quiet">
-                  {t("routines.full", { limit: LIMITS.steps })}
-                </Text>
+                fields.length === LIMITS.steps && (
+                  <Text kind="note" ink="quiet">
+                    {t("routines.full", { limit: LIMITS.steps })}
+                  </Text>
+                )
               ) : (
                 <View style={surfaces.buttons}>
                   <Button look="soft" icon="add" label={t("routines.addStep")} onPress={addStep} />
@@ -107,11 +116,10 @@ export function RoutineEditorScreen({ id, record }: EditorProps<Routine>) {
             </EditorSection>
             {record && (
               <DeleteRow
-                editing={editing}
                 label={t("routines.delete")}
                 name={record.name}
                 body={t("routines.deleteBody")}
-                remove={() => actions.routines.remove(id)}
+                onDelete={deleteWith(actions.routines.remove)}
               />
             )}
           </>

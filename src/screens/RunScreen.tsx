@@ -22,8 +22,7 @@ export function RunScreen({ id }: { id: string }) {
   if (!routine) return <Gone backTo="/routines" />;
 
   async function finish() {
-    const result = await actions.routines.finish(id);
-    if (result.saved || result.why === "nothingToDo") leave();
+    if ((await actions.routines.finish(id)).saved) leave();
   }
 
   const edit = (
@@ -38,7 +37,7 @@ export function RunScreen({ id }: { id: string }) {
       <Button look="solid" label={t("routines.finish")} onPress={finish} style={styles.finish} />
       <Button
         label={t("routines.startFresh")}
-        disabled={!run}
+        disabled={!ticked}
         onPress={() => actions.routines.startFresh(id)}
       />
     </View>

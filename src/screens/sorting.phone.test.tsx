@@ -58,7 +58,7 @@ test("Let go takes one tap and moves the screen reader to the next row; Undo bri
   await press("Let go: b");
   await pass(400);
   expect(moveFocus.mock.calls.at(-1)).toMatchObject([
-    { props: { accessibilityLabel: "Edit: a" } },
+    { props: { accessibilityLabel: "Open: a" } },
     "focus",
   ]);
   await press("Undo");
@@ -83,10 +83,10 @@ test("swiping is a shortcut for Let go and Add to routine", async () => {
 
 test("tapping the text edits it in place", async () => {
   await openApp(phoneWith(sparksOf("by milk")), "/sparks");
-  await press("Edit: by milk");
+  await press("Open: by milk");
   pressEnter("Edit spark", "buy milk");
   await pass();
-  expect(screen.getByText("buy milk")).toBeOnTheScreen();
+  expect(screen.getByLabelText("Open: buy milk")).toBeOnTheScreen();
 });
 
 test("the routine editor adds, drags, swipes and saves steps, and keeps the form when saving fails", async () => {
@@ -111,6 +111,14 @@ test("the routine editor adds, drags, swipes and saves steps, and keeps the form
   ).toEqual(["c", "a", "d"]);
 });
 
+test("a list pasted into a step becomes steps, in its place", async () => {
+  await openApp(phoneWith(routineOf("Morning", ["a", "b"])), "/routines/edit?id=morning");
+  await type("Step 1", "1. Sort\n2. Wash\n3. Dry");
+  await press("Save");
+  const steps = [...stored().routineSteps].sort((a, b) => a.order - b.order);
+  expect(steps.map(({ text }) => text)).toEqual(["Sort", "Wash", "Dry", "b"]);
+});
+
 test("Start on a routine pick is warm and opens its run; Done leaves the run alone", async () => {
   const phone = phoneWith({ ...SAMPLE, oneThings: [] });
   await openApp(phone);
@@ -120,7 +128,7 @@ test("Start on a routine pick is warm and opens its run; Done leaves the run alo
   expect(screen).toHavePathname("/routines/morning");
   await press("Back");
   await press("Done");
-  expect(phone.haptics).toEqual(["light", "warm", "light"]);
+  expect(phone.haptics).toEqual(["light", "warm", "warm"]);
   expect(stored()).toMatchObject({
     oneThings: [{ status: "done" }],
     routineRuns: [{ finishedAt: null }],

@@ -1,5 +1,5 @@
 /* eslint-disable @typescript-eslint/no-require-imports -- mock factories run before imports */
-import { AppRegistry, NativeModules, type ModalProps } from "react-native";
+import { AppRegistry, NativeModules } from "react-native";
 
 jest.mock("react-native-keyboard-controller", () =>
   require("react-native-keyboard-controller/jest"),
@@ -20,19 +20,7 @@ jest.mock("@react-native-community/netinfo", () =>
   require("@react-native-community/netinfo/jest/netinfo-mock"),
 );
 
-// iOS reports, a moment after a modal is hidden, that it has gone. The preset's mock never does.
-jest.mock("react-native/Libraries/Modal/Modal", () => {
-  const { createElement, useEffect } = require("react");
-  function Modal(props: ModalProps) {
-    const { Platform } = require("react-native");
-    const { visible = true, onDismiss } = props;
-    useEffect(() => {
-      if (!visible && Platform.OS === "ios") void Promise.resolve().then(onDismiss);
-    }, [visible, onDismiss, Platform]);
-    return visible ? createElement("Modal", props) : null;
-  }
-  return { __esModule: true, default: Modal };
-});
+jest.mock("react-native/Libraries/Modal/Modal", () => require("./FakeModal"));
 
 // The Android pickers look for their native halves on import.
 for (const name of ["DatePicker", "TimePicker", "MaterialDatePicker", "MaterialTimePicker"])

@@ -2,9 +2,10 @@ import { placeholderAds } from "@/lib/device/ads";
 import { createLocalCrashReports } from "@/lib/device/crash-reports";
 import type { ChosenFile } from "@/lib/device/files";
 import { createLocalReminders } from "@/lib/device/local-reminders";
+import { otherCopies } from "@/lib/device/other-copies";
 import type { Region } from "@/lib/device/region";
 import { CAPABILITIES } from "@/lib/rules/reminder-plan";
-import { findSparks } from "@/lib/rules/sparks";
+import { topSparks } from "@/lib/rules/spark-lists";
 import type { Backup } from "@/lib/storage/backup";
 import { createApp, type App } from "@/lib/store/app";
 import type { Device } from "@/lib/store/device";
@@ -23,6 +24,8 @@ export class Phone {
   screenReaderOn = false;
   readonly haptics: string[] = [];
   readonly announcements: string[] = [];
+  readonly copied: string[] = [];
+  readonly openedUrls: string[] = [];
   readonly savedFiles: { name: string; text: string }[] = [];
   fileToChoose: ChosenFile | null = null;
   private readonly connectionListeners = new Set<(online: boolean) => void>();
@@ -75,7 +78,9 @@ export class Phone {
       now: () => Date.now(),
       region: () => this.region,
       newId: () => `00000000-0000-4000-8000-${String(++this.ids).padStart(12, "0")}`,
-      becomeSoleWriter: async () => {},
+      otherCopies,
+      copyText: async (text) => this.copied.push(text) > 0,
+      openUrl: async (url) => this.openedUrls.push(url),
       watchConnection: (listener) => {
         this.connectionListeners.add(listener);
         listener(this.isOnline);
@@ -110,7 +115,7 @@ export const settle = () => new Promise<void>((resolve) => realImmediate(resolve
 
 /** The inbox's texts, newest first. */
 export const inboxOf = (app: App) =>
-  findSparks(app.ledger.data().sparks, "inbox").map(({ text }) => text);
+  topSparks(app.ledger.data().sparks, "inbox").map(({ text }) => text);
 
 /** A fake clock for each test of the file, standing at the sample's morning. */
 export function withFakeClock() {

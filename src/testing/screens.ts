@@ -1,5 +1,6 @@
+import type * as Linking from "expo-linking";
 import { act, fireEvent, renderRouter, screen } from "expo-router/testing-library";
-import { AppState, Platform, type AppStateStatus } from "react-native";
+import { AppState, Platform, type AppStateStatus, type EmitterSubscription } from "react-native";
 
 import type { Backup } from "@/lib/storage/backup";
 import { app, launch } from "@/lib/store/running";
@@ -22,8 +23,15 @@ export const pass = (ms = 0) =>
 
 let view: { unmount(): void } | undefined;
 const stateListeners = new Set<(state: AppStateStatus) => void>();
+const linkListeners = new Set<(event: { url: string }) => void>();
 
 beforeEach(() => {
+  jest
+    .spyOn(jest.requireMock<typeof Linking>("expo-linking"), "addEventListener")
+    .mockImplementation((_, listener) => {
+      linkListeners.add(listener);
+      return { remove: () => void linkListeners.delete(listener) } as EmitterSubscription;
+    });
   view = undefined;
   jest.spyOn(AppState, "addEventListener").mockImplementation((_, listener) => {
     stateListeners.add(listener);
@@ -42,6 +50,12 @@ export async function openApp(phone: Phone, path = "/") {
 
 export async function moveApp(state: AppStateStatus) {
   act(() => stateListeners.forEach((listener) => listener(state)));
+  await pass();
+}
+
+/** A link that reaches the running app. */
+export async function openLink(url: string) {
+  await act(async () => linkListeners.forEach((listener) => listener({ url })));
   await pass();
 }
 

@@ -4,7 +4,7 @@ import { ROOT_KEY } from "@/lib/storage/disk";
 import { layOut } from "@/lib/storage/layout";
 
 export const dataFrom = (backup: Backup, now: number, zone: string) =>
-  dataFromBackup(backup, emptyData(now), momentAt(now, zone));
+  dataFromBackup(backup, emptyData(now), { ...momentAt(now, zone), newId: () => "migrated" });
 
 /** What the disk holds after this backup was imported at `now`. */
 export function storedValues(backup: Backup, now: number, zone: string): [string, string][] {

@@ -1,4 +1,5 @@
 import { applyChange, momentAt, type Context, type Data, type Rule } from "@/lib/rules/data";
+import { followSources } from "@/lib/rules/follow-sources";
 import { allRows } from "@/lib/rules/table";
 import { instantOf } from "@/lib/rules/zone";
 import type { Backup } from "@/lib/storage/backup";
@@ -33,7 +34,7 @@ export class World {
 
   /** Applies the rule's change. Gives its result, or why it refused. */
   run<T>(rule: Rule<T>) {
-    const outcome = rule(this.data, this.context);
+    const outcome = followSources(rule)(this.data, this.context);
     if ("refused" in outcome) return outcome.refused;
     this.data = applyChange(this.data, outcome.change);
     return outcome.result;

@@ -1,91 +1,40 @@
-import { router, useNavigation, type Href } from "expo-router";
-import { useEffect, useRef, useState, type ReactNode } from "react";
-import { Keyboard, ScrollView, View } from "react-native";
+import type { Href } from "expo-router";
+import { useState, type ReactNode } from "react";
+import { ScrollView, StyleSheet, View } from "react-native";
 
 import { useT } from "@/lib/store";
-import type { SaveResult } from "@/lib/store/ledger";
 import { gap } from "@/theme";
 
 import { Button, RoundButton } from "../Button";
 import { Confirm } from "../Confirm";
-import { useLeave } from "../leave";
 import { Page } from "../Page";
 import { useSurfaces } from "../surfaces";
 import { Text } from "../Text";
 import { BackBar } from "../titles";
+import { LeaveGuard } from "./LeaveGuard";
+import { UnsavedNote } from "./UnsavedNote";
 
-/** Leaving with unsaved changes asks first, whether by the close button or the system's back. */
-export function useEditor(home: Href, isDirty: boolean) {
-  const navigation = useNavigation();
-  const goBack = useLeave(home);
-  const isDone = useRef(false);
-  const [leave, setLeave] = useState<(() => void) | null>(null);
+type Props = { place: string; home: Href; title: string; onSave(): void; children: ReactNode };
 
-  useEffect(
-    () =>
-      navigation.addListener("beforeRemove", (event) => {
-        if (!isDirty || isDone.current) return;
-        event.preventDefault();
-        setLeave(() => () => {
-          isDone.current = true;
-          navigation.dispatch(event.data.action);
-        });
-      }),
-    [navigation, isDirty],
-  );
-
-  /** Closes the editor once the change is saved. A failed save leaves it as it is. */
-  async function finish(saving: Promise<SaveResult>, close = goBack) {
-    if (!(await saving).saved || isDone.current) return;
-    isDone.current = true;
-    Keyboard.dismiss();
-    close();
-  }
-
-  return { home, leave, stay: () => setLeave(null), finish };
-}
-
-type Editing = ReturnType<typeof useEditor>;
-type Props = {
-  editing: Editing;
-  title: string;
-  onSave: () => Promise<unknown>;
-  children: ReactNode;
-};
-
-export function Editor({ editing: { home, leave, stay }, title, onSave, children }: Props) {
+export function Editor({ place, home, title, onSave, children }: Props) {
   const t = useT();
   const save = (
     <RoundButton look="solid" icon="checkmark" label={t("common.save")} onPress={onSave} />
   );
   return (
     <Page flat bar={<BackBar closes title={title} backTo={home} action={save} />}>
+      <UnsavedNote place={place} style={styles.note} />
       {children}
-      {leave && (
-        <Confirm
-          title={t("editor.discardTitle")}
-          body={t("editor.discardBody")}
-          confirm={t("editor.discard")}
-          cancel={t("editor.keepEditing")}
-          onConfirm={leave}
-          onClosed={stay}
-        />
-      )}
+      <LeaveGuard place={place} />
     </Page>
   );
 }
 
 export const EditorScroll = ({ children }: { children: ReactNode }) => (
-  <ScrollView
-    keyboardShouldPersistTaps="handled"
-    automaticallyAdjustKeyboardInsets
-    contentContainerStyle={END}
-  >
+  <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.end}>
     {children}
   </ScrollView>
 );
-
-const END = { paddingBottom: gap.xxl };
 
 /** A flat part of a form, under a hairline. */
 export function EditorSection({ title, children }: { title?: string; children: ReactNode }) {
@@ -102,15 +51,9 @@ export function EditorSection({ title, children }: { title?: string; children: R
   );
 }
 
-type DeleteProps = {
-  editing: Editing;
-  label: string;
-  name: string;
-  body: string;
-  remove: () => Promise<SaveResult>;
-};
+type DeleteProps = { label: string; name: string; body: string; onDelete(): void };
 
-export function DeleteRow({ editing, label, name, body, remove }: DeleteProps) {
+export function DeleteRow({ label, name, body, onDelete }: DeleteProps) {
   const t = useT();
   const [isAsking, setAsking] = useState(false);
   return (
@@ -121,11 +64,15 @@ export function DeleteRow({ editing, label, name, body, remove }: DeleteProps) {
           title={t("editor.deleteTitle", { name })}
           body={body}
           confirm={t("common.delete")}
-          // The screen behind the editor may be the deleted thing's own.
-          onConfirm={() => editing.finish(remove(), () => router.dismissTo(editing.home))}
+          onConfirm={onDelete}
           onClosed={() => setAsking(false)}
         />
       )}
     </EditorSection>
   );
 }
+
+const styles = StyleSheet.create({
+  note: { paddingHorizontal: gap.l, paddingBottom: gap.m },
+  end: { paddingBottom: gap.xxl },
+});

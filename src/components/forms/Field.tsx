@@ -1,4 +1,4 @@
-import { useEffect } from "react";
+import { useEffect, type ReactNode } from "react";
 import { View } from "react-native";
 
 import type { Flaw } from "@/lib/rules/records";
@@ -36,22 +36,34 @@ export function FlawLine({ flaw, limit = 0, text = "" }: FlawProps) {
   );
 }
 
-export type FieldProps = InputProps & Omit<FlawProps, "text">;
-
-export function Field({ flaw, limit, ...input }: FieldProps) {
+/** A visible label. The control beneath carries the same words for screen readers. */
+export function Labelled({ label, children }: { label: string | false; children: ReactNode }) {
   const styles = useStyles();
   return (
     <View style={styles.field}>
-      <Text aria-hidden kind="label" ink="quiet">
-        {input.label}
-      </Text>
+      {label && (
+        <Text aria-hidden kind="label" ink="quiet">
+          {label}
+        </Text>
+      )}
+      {children}
+    </View>
+  );
+}
+
+export type FieldProps = InputProps & Omit<FlawProps, "text"> & { hidesLabel?: boolean };
+
+export function Field({ flaw, limit, hidesLabel, ...input }: FieldProps) {
+  const styles = useStyles();
+  return (
+    <Labelled label={!hidesLabel && input.label}>
       <Input
         {...input}
         aria-invalid={!!flaw}
         style={[styles.box, !!flaw && styles.flawed, input.style]}
       />
       <FlawLine flaw={flaw} limit={limit} text={input.value} />
-    </View>
+    </Labelled>
   );
 }
 

@@ -3,6 +3,7 @@ import { TextInput, type TextInputProps } from "react-native";
 
 import { gap, lettering, TARGET, themed, usePalette } from "@/theme";
 
+import { noteTyping } from "../double-tap";
 import { onEnterKey } from "../platform/keys";
 
 export type InputProps = TextInputProps & {
@@ -24,6 +25,7 @@ export function Input({ label, onEnter, style, ...rest }: InputProps) {
       selection={selection}
       onSelectionChange={selection && (() => setSelection(undefined))}
       aria-label={label}
+      onChange={noteTyping}
       autoComplete="off"
       enterKeyHint="done"
       placeholderTextColor={palette.quiet}

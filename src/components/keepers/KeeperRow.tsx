@@ -3,6 +3,7 @@ import { memo } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { dated, dueKeepers } from "@/lib/rules/keepers";
+import { pickOn } from "@/lib/rules/one-thing";
 import type { Keeper } from "@/lib/rules/records";
 import { actions, useData, useDay, useT } from "@/lib/store";
 import { gap } from "@/theme";
@@ -57,7 +58,11 @@ export const KeeperRow = memo(function KeeperRow({ keeper }: { keeper: Keeper })
 export function DueKeepers() {
   const t = useT();
   const table = useData((data) => data.keepers);
-  const due = dueKeepers(table, useDay()).slice(0, MOST_ON_HOME);
+  const day = useDay();
+  const picked = useData((data) => pickOn(data.oneThings, day.today)?.sourceId);
+  const due = dueKeepers(table, day)
+    .filter(({ keeper }) => keeper.id !== picked)
+    .slice(0, MOST_ON_HOME);
   if (due.length === 0) return null;
   return (
     <>

@@ -1,7 +1,6 @@
-import { router } from "expo-router";
 import { View } from "react-native";
 
-import { carryOverOffer, pickOn } from "@/lib/rules/one-thing";
+import { pickOnHome } from "@/lib/rules/one-thing";
 import type { OneThing } from "@/lib/rules/records";
 import { rowById } from "@/lib/rules/table";
 import { actions, useData, useDay, useT } from "@/lib/store";
@@ -9,9 +8,10 @@ import { corner, gap, themed } from "@/theme";
 
 import { Button } from "../Button";
 import { Icon } from "../Icon";
+import { openRun } from "../routines/RoutineCard";
 import { useSurfaces } from "../surfaces";
-import { Tap } from "../Tap";
 import { Text } from "../Text";
+import { CarryOver, openPicker, PickPrompt } from "./NoPick";
 
 const STAGE_ICONS = {
   picked: "flag-outline",
@@ -19,49 +19,18 @@ const STAGE_ICONS = {
   done: "checkmark-circle",
 } as const;
 
-const openPicker = () => router.navigate("/pick");
-
 export function OneThingCard() {
-  const { today } = useDay();
-  const picks = useData((data) => data.oneThings);
-  const pick = pickOn(picks, today);
-  return pick ? <TodaysPick pick={pick} /> : <NoPick offer={carryOverOffer(picks, today)} />;
-}
-
-function NoPick({ offer }: { offer: OneThing | undefined }) {
-  const t = useT();
   const styles = useStyles();
   const surfaces = useSurfaces();
+  const { today } = useDay();
+  const pick = useData((data) => pickOnHome(data.oneThings, today));
+  const isToday = pick?.date === today;
   return (
-    <View testID="one-thing" style={[surfaces.card, styles.card]}>
-      <Tap onPress={openPicker} style={[styles.part, styles.prompt, !offer && styles.tall]}>
-        <View style={[surfaces.fill, styles.words]}>
-          <Text kind="lead">{t("oneThing.pick")}</Text>
-          <Text ink="quiet">{t("oneThing.pickHint")}</Text>
-        </View>
-        <View style={styles.disc}>
-          <Icon name="flag-outline" size={28} ink="onAccent" />
-        </View>
-      </Tap>
-      {offer && (
-        <View style={[styles.part, surfaces.ruled]}>
-          <View style={styles.words}>
-            <Text kind="label" ink="quiet" level={2}>
-              {t("oneThing.carryOverAsk")}
-            </Text>
-            <Text kind="strong">{offer.title}</Text>
-          </View>
-          <View style={surfaces.buttons}>
-            <Button
-              look="soft"
-              label={t("oneThing.carryOver")}
-              about={offer.title}
-              onPress={actions.oneThing.carryOver}
-            />
-            <Button look="quiet" label={t("oneThing.notNow")} onPress={actions.oneThing.notNow} />
-          </View>
-        </View>
-      )}
+    <View
+      testID="one-thing"
+      style={[surfaces.card, styles.card, isToday && pick.status !== "picked" && styles.warm]}
+    >
+      {isToday ? <TodaysPick pick={pick} /> : pick ? <CarryOver offer={pick} /> : <PickPrompt />}
     </View>
   );
 }
@@ -74,26 +43,21 @@ function TodaysPick({ pick }: { pick: OneThing }) {
   const routine = useData((data) =>
     pick.sourceType === "routine" ? rowById(data.routines, pick.sourceId) : undefined,
   );
-  const openRun = () =>
-    routine && router.navigate({ pathname: "/routines/[id]", params: { id: routine.id } });
 
   async function advance() {
     if (status === "started") await actions.oneThing.finish(id);
-    else if ((await actions.oneThing.start(id)).saved) openRun();
+    else if ((await actions.oneThing.start(id)).saved && routine) openRun(routine.id);
   }
 
   return (
-    <View
-      testID="one-thing"
-      style={[surfaces.card, styles.card, styles.part, status === "started" && styles.started]}
-    >
+    <>
       <View role="status" style={styles.stage}>
         <Icon name={STAGE_ICONS[status]} size={20} />
-        <Text kind={status === "started" ? "section" : "label"} ink="accent">
+        <Text kind={status === "picked" ? "label" : "section"} ink="accent">
           {t(`oneThing.stage.${status}`)}
         </Text>
       </View>
-      <Text kind="lead" level={2} ink={status === "done" ? "quiet" : "ink"}>
+      <Text kind="lead" level={2}>
         {title}
       </Text>
       {routine && status === "started" && (
@@ -101,7 +65,7 @@ function TodaysPick({ pick }: { pick: OneThing }) {
           small
           icon="list-outline"
           label={t("oneThing.openSteps")}
-          onPress={openRun}
+          onPress={() => openRun(routine.id)}
           style={styles.link}
         />
       )}
@@ -128,18 +92,13 @@ function TodaysPick({ pick }: { pick: OneThing }) {
           onPress={() => actions.oneThing.clear(id)}
         />
       </View>
-    </View>
+    </>
   );
 }
 
 const useStyles = themed((palette) => ({
-  card: { borderRadius: corner.l },
-  started: { backgroundColor: palette.tint, borderColor: palette.accent },
-  part: { gap: gap.m, padding: 20 },
-  prompt: { flexDirection: "row", alignItems: "center", borderRadius: corner.l },
-  tall: { minHeight: 156 },
-  words: { gap: gap.xs },
-  disc: { padding: gap.l, borderRadius: corner.pill, backgroundColor: palette.accent },
+  card: { gap: gap.m, padding: 20, borderRadius: corner.l },
+  warm: { backgroundColor: palette.tint, borderColor: palette.accent },
   stage: { flexDirection: "row", alignItems: "center", gap: gap.s },
   actions: { marginTop: gap.xs },
   main: { flexGrow: 1 },

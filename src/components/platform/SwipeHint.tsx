@@ -1,22 +1,26 @@
 import type { ReactNode } from "react";
-import { View } from "react-native";
+import { StyleSheet, View } from "react-native";
 
-import { corner, gap, themed } from "@/theme";
+import { gap } from "@/theme";
 
 import { Icon, type IconName } from "../Icon";
 import { Text } from "../Text";
 
-export type Swipe = { label: string; icon: IconName; run: () => void };
+export type Swipe = { label: string; icon: IconName; onPress: () => void };
 
 /** `toRight` and `toLeft` name the way the finger moves. */
-export type SwipeRowProps = { toRight?: Swipe; toLeft: Swipe; children: ReactNode };
+export type SwipeRowProps = {
+  toRight?: Swipe;
+  toLeft: Swipe;
+  isLocked?: boolean;
+  children: ReactNode;
+};
 
 /** How far a row must travel for its action to run. */
 export const SWIPE_DISTANCE = 96;
 
 /** What a swipe uncovers. The row has a button for it too, so screen readers skip this. */
 export function SwipeHint({ swipe, side }: { swipe: Swipe; side: "left" | "right" }) {
-  const styles = useStyles();
   return (
     <View aria-hidden style={[styles.hint, styles[side]]}>
       <Icon name={swipe.icon} />
@@ -27,14 +31,12 @@ export function SwipeHint({ swipe, side }: { swipe: Swipe; side: "left" | "right
   );
 }
 
-const useStyles = themed((palette) => ({
+const styles = StyleSheet.create({
   hint: {
     flex: 1,
     justifyContent: "center",
     paddingHorizontal: gap.l,
-    borderRadius: corner.m,
-    backgroundColor: palette.tint,
   },
   left: { alignItems: "flex-start" },
   right: { alignItems: "flex-end" },
-}));
+});

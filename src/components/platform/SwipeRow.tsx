@@ -7,11 +7,12 @@ import Swipeable, {
 
 import { SWIPE_DISTANCE, SwipeHint, type SwipeRowProps } from "./SwipeHint";
 
-export function SwipeRow({ toRight, toLeft, children }: SwipeRowProps) {
+export function SwipeRow({ toRight, toLeft, isLocked, children }: SwipeRowProps) {
   const row = useRef<SwipeableMethods>(null);
   return (
     <Swipeable
       ref={row}
+      enabled={!isLocked}
       containerStyle={styles.keepsShadow}
       leftThreshold={SWIPE_DISTANCE}
       rightThreshold={SWIPE_DISTANCE}
@@ -20,7 +21,7 @@ export function SwipeRow({ toRight, toLeft, children }: SwipeRowProps) {
       onSwipeableWillOpen={(direction) => {
         // The row closes again, since a failed save or a cancelled chooser leaves it in the list.
         row.current?.close();
-        (direction === SwipeDirection.RIGHT ? toRight : toLeft)?.run();
+        (direction === SwipeDirection.RIGHT ? toRight : toLeft)?.onPress();
       }}
     >
       {children}

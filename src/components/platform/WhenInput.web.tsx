@@ -2,12 +2,13 @@ import type { SyntheticEvent } from "react";
 
 import { corner, gap, lettering, TARGET, usePalette } from "@/theme";
 
+import { noteTyping } from "../double-tap";
 import type { WhenProps } from "./when";
 
 /** A half-typed value reads as empty. This stands for it, so that the form refuses it. */
 const UNFINISHED = "unfinished";
 
-export function WhenInput({ mode, label, value, latest, onChange }: WhenProps) {
+export function WhenInput({ mode, label, value, earliest, latest, onChange }: WhenProps) {
   const palette = usePalette();
   const report = ({ currentTarget: input }: SyntheticEvent<HTMLInputElement>) =>
     onChange(input.validity.badInput ? UNFINISHED : input.value || null);
@@ -15,8 +16,10 @@ export function WhenInput({ mode, label, value, latest, onChange }: WhenProps) {
     <input
       type={mode}
       aria-label={label}
+      min={earliest}
       max={latest}
       value={value === UNFINISHED ? "" : (value ?? "")}
+      onInput={noteTyping}
       onChange={report}
       onBlur={report}
       style={{

@@ -1,3 +1,7 @@
 export function focusSoon(find: () => HTMLElement | null | undefined) {
-  requestAnimationFrame(() => find()?.focus({ preventScroll: true }));
+  requestAnimationFrame(() => {
+    const element = find();
+    element?.focus({ preventScroll: true });
+    if (element instanceof HTMLTextAreaElement) element.selectionStart = element.value.length;
+  });
 }

@@ -7,17 +7,19 @@ export type WhenProps = {
   value: string | null;
   /** Where the picker starts when there is no value. */
   suggested: string;
+  earliest?: string;
   latest?: string;
   onChange(value: string | null): void;
 };
 
 /** The system picker works in UTC, so a stale or changed time zone cannot shift the value. */
-export function pickerProps({ mode, value, suggested, latest, onChange }: WhenProps) {
+export function pickerProps({ mode, value, suggested, earliest, latest, onChange }: WhenProps) {
   const shown = value ?? suggested;
   return {
     mode,
     timeZoneName: "UTC",
     value: new Date(mode === "date" ? wallClock(shown, "12:00") : wallClock("2000-01-01", shown)),
+    minimumDate: earliest ? new Date(wallClock(earliest)) : undefined,
     maximumDate: latest ? new Date(wallClock(latest, "23:59")) : undefined,
     onValueChange(_: unknown, date: Date) {
       const iso = isoOf(date.getTime());

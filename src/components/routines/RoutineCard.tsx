@@ -7,20 +7,23 @@ import { LinkRow } from "../LinkRow";
 import { useSurfaces } from "../surfaces";
 import { RunProgress, useRun } from "./RunProgress";
 
+export const openRun = (id: string) =>
+  router.navigate({ pathname: "/routines/[id]", params: { id } });
+
 export function RoutineCard({ routine: { id, name } }: { routine: Routine }) {
   const t = useT();
   const surfaces = useSurfaces();
-  const { steps, run, ticked } = useRun(id);
+  const { steps, ticked } = useRun(id);
   return (
     <LinkRow
       leads
       testID="routine-card"
       title={name}
       under={t("routines.steps", { count: steps.length })}
-      onPress={() => router.navigate({ pathname: "/routines/[id]", params: { id } })}
+      onPress={() => openRun(id)}
       style={surfaces.card}
     >
-      {run && <RunProgress ticked={ticked} total={steps.length} />}
+      {ticked > 0 && <RunProgress ticked={ticked} total={steps.length} />}
     </LinkRow>
   );
 }

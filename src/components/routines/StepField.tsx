@@ -3,6 +3,9 @@ import { View } from "react-native";
 
 import type { RoutineForm } from "@/lib/rules/forms";
 import { LIMITS } from "@/lib/rules/limits";
+import { pasteLimitPassed, readList } from "@/lib/rules/paste";
+import { fitsAStep } from "@/lib/rules/routing";
+import { linesOf } from "@/lib/rules/text";
 import { useT } from "@/lib/store";
 import { gap, TARGET, themed } from "@/theme";
 
@@ -22,9 +25,20 @@ type Props = {
   onMove(from: number, to: number): void;
   onRemove(index: number): void;
   onEnter(index: number): void;
+  /** The rest of a list that was pasted into this step. */
+  onMoreSteps(texts: string[]): void;
 };
 
-export function StepField({ control, index, isLast, autoFocus, onMove, onRemove, onEnter }: Props) {
+export function StepField({
+  control,
+  index,
+  isLast,
+  autoFocus,
+  onMove,
+  onRemove,
+  onEnter,
+  onMoreSteps,
+}: Props) {
   const t = useT();
   const styles = useStyles();
   const surfaces = useSurfaces();
@@ -33,7 +47,18 @@ export function StepField({ control, index, isLast, autoFocus, onMove, onRemove,
     fieldState: { error },
   } = useController({ control, name: `steps.${index}.text` });
   const label = t("routines.step", { number: index + 1 });
-  const remove = { label: t("common.remove"), icon: "close", run: () => onRemove(index) } as const;
+  const remove = {
+    label: t("common.remove"),
+    icon: "close",
+    onPress: () => onRemove(index),
+  } as const;
+
+  function change(text: string) {
+    if (linesOf(text).length < 2 || pasteLimitPassed(text)) return onChange(text);
+    const [first = text, ...more] = readList(text, fitsAStep);
+    onChange(first);
+    if (more.length) onMoreSteps(more);
+  }
 
   return (
     <SwipeRow toLeft={remove}>
@@ -53,7 +78,7 @@ export function StepField({ control, index, isLast, autoFocus, onMove, onRemove,
             enterKeyHint="next"
             aria-invalid={!!error}
             value={value}
-            onChangeText={onChange}
+            onChangeText={change}
             onEnter={() => value.trim() && onEnter(index)}
           />
           <FlawLine flaw={error?.message} limit={LIMITS.step} text={value} />
@@ -80,7 +105,7 @@ export function StepField({ control, index, isLast, autoFocus, onMove, onRemove,
             icon={remove.icon}
             label={remove.label}
             about={label}
-            onPress={remove.run}
+            onPress={remove.onPress}
           />
         </View>
       </View>

@@ -10,7 +10,8 @@ export function PlainStack({ modals = [] }: { modals?: string[] }) {
       screenOptions={({ route }) => ({
         headerShown: false,
         animation,
-        presentation: modals.includes(route.name) ? "fullScreenModal" : "card",
+        // On iOS an explicit "card" would open behind a modal.
+        presentation: modals.includes(route.name) ? "fullScreenModal" : undefined,
       })}
     />
   );

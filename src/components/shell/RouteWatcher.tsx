@@ -1,22 +1,45 @@
 import { router, useSegments, type Href } from "expo-router";
 import { useEffect } from "react";
 
-import { actions, usePhase, useTappedLink } from "@/lib/store";
+import { actions, useCapture, usePhase, useTappedLink } from "@/lib/store";
 
-/** Opens what a tapped notification names, and tells crash reports which screen is showing. */
+import { closeSheet } from "../close-sheet";
+
+const HOME = "(tabs)/(home)";
+
+/**
+ * Home and the inbox lie beneath every other screen, and the router would open second copies. So
+ * the screens above close first, a stack at a time, with their drafts kept.
+ */
+const onceUncovered = (screen: string, go: () => void) =>
+  closeSheet(() => {
+    if (/^\(tabs\)\/[^/]+$/.test(screen)) go();
+    else if (router.canDismiss()) router.dismissAll();
+    else router.dismissTo("/");
+  });
+
+/** Opens what a notification or a link asks for, and tells crash reports which screen is showing. */
 export function RouteWatcher() {
   const link = useTappedLink();
+  const wantsCapture = useCapture("wantsFocus");
   const isReady = usePhase() === "ready";
   const screen = useSegments().join("/");
 
   useEffect(() => actions.shell.setScreen(screen), [screen]);
 
   useEffect(() => {
+    if (wantsCapture && screen !== HOME) onceUncovered(screen, () => router.navigate("/"));
+  }, [wantsCapture, screen]);
+
+  useEffect(() => {
     if (!link || !isReady) return;
-    actions.shell.tookLink();
-    // The notice that asks to open the app has done its job, and must not close an editor.
-    if (link !== "/") router.navigate(link as Href);
-  }, [link, isReady]);
+    function go() {
+      actions.shell.tookLink();
+      router.navigate(link as Href, { withAnchor: true });
+    }
+    if (link.startsWith("/sparks")) onceUncovered(screen, go);
+    else closeSheet(go);
+  }, [link, isReady, screen]);
 
   return null;
 }

@@ -1,8 +1,8 @@
 import { router } from "expo-router";
 import { StyleSheet, View } from "react-native";
 
-import { sparkLists } from "@/lib/rules/sparks";
-import { useData, usePhase, useT } from "@/lib/store";
+import { countSparks } from "@/lib/rules/spark-lists";
+import { useCapture, useData, usePhase, useT } from "@/lib/store";
 import { corner, gap } from "@/theme";
 
 import { Icon } from "../Icon";
@@ -13,7 +13,8 @@ import { CaptureField } from "./CaptureField";
 
 function SparkCount() {
   const t = useT();
-  const count = useData((data) => sparkLists.inbox.count(data.sparks));
+  const count = useData((data) => countSparks(data.sparks, "inbox"));
+  const justSaved = useCapture("justSaved");
   const isReady = usePhase() === "ready";
   return (
     <View role="status" style={styles.status}>
@@ -25,10 +26,18 @@ function SparkCount() {
       >
         <Icon name="sparkles-outline" size={18} />
         <Text kind="strong" ink="accent">
-          {isReady ? t("capture.count", { count }) : t("sparks.title")}
+          {isReady ? t("capture.count", { count }) : t("lists.inbox.title")}
         </Text>
         <Icon name="chevron-forward" size={16} />
       </Tap>
+      {justSaved !== "" && (
+        <View style={styles.saved}>
+          <Icon name="checkmark" size={16} ink="quiet" />
+          <Text kind="note" ink="quiet" numberOfLines={1}>
+            {justSaved}
+          </Text>
+        </View>
+      )}
     </View>
   );
 }
@@ -45,7 +54,15 @@ export function CaptureDock() {
 
 const styles = StyleSheet.create({
   dock: { paddingHorizontal: gap.l, paddingBottom: gap.s },
-  status: { alignItems: "flex-start" },
+  status: { flexDirection: "row", alignItems: "center" },
+  saved: {
+    flex: 1,
+    flexDirection: "row",
+    alignItems: "center",
+    justifyContent: "flex-end",
+    gap: gap.xs,
+    paddingHorizontal: gap.s,
+  },
   count: {
     flexDirection: "row",
     alignItems: "center",

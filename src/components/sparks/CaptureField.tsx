@@ -2,13 +2,12 @@ import { useIsFocused } from "expo-router";
 import { useEffect, useRef, useState } from "react";
 import { useWindowDimensions, View, type TextInput } from "react-native";
 
-import { newSinceEnter, type LastEnter } from "@/lib/rules/keyboard-echo";
-import { actions, captureText, useCaptureText, useCaptureWantsFocus, useT } from "@/lib/store";
+import { actions, useCapture, useDraft, useT } from "@/lib/store";
 import { gap, lettering, themed } from "@/theme";
 
 import { RoundButton } from "../Button";
 import { Input } from "../forms/Input";
-import { CLEARS_LATE } from "../platform/keys";
+import { createCaptureKeys } from "./capture-keys";
 import { CaptureHint } from "./CaptureHint";
 
 const MOST_LINES = 4;
@@ -16,16 +15,15 @@ const MOST_LINES = 4;
 export function CaptureField() {
   const t = useT();
   const styles = useStyles();
-  const { capture } = actions;
-  const text = useCaptureText();
-  const wantsFocus = useCaptureWantsFocus();
+  const text = useDraft<string>("capture") ?? "";
+  const wantsFocus = useCapture("wantsFocus");
   const isInView = useIsFocused();
   const { fontScale } = useWindowDimensions();
   const input = useRef<TextInput>(null);
-  /** `since` is what has been typed after it. */
-  const lastEnter = useRef<(LastEnter & { since: string }) | null>(null);
+  const [{ submit, ...keys }] = useState(createCaptureKeys);
   const [hasFocus, setHasFocus] = useState(false);
   const [sentBlank, setSentBlank] = useState(false);
+  if (sentBlank && text.trim()) setSentBlank(false);
 
   useEffect(() => {
     if (!wantsFocus || !isInView) return;
@@ -33,51 +31,32 @@ export function CaptureField() {
     input.current?.focus();
   }, [wantsFocus, isInView]);
 
-  function whatIsNew(reported: string, isEnter: boolean) {
-    // Words that a failed save or an Undo has put back are no echo.
-    const last = lastEnter.current?.since === captureText() ? lastEnter.current : null;
-    return newSinceEnter({ text: reported, at: Date.now(), isEnter }, last, CLEARS_LATE);
-  }
-
-  function change(reported: string) {
-    const words = whatIsNew(reported, false);
-    // Once a report comes through whole, the field has caught up with the last Enter.
-    lastEnter.current = words === reported ? null : { ...lastEnter.current!, since: words };
-    setSentBlank(false);
-    capture.type(words);
-  }
-
-  function enter(reported: string) {
-    const words = whatIsNew(reported, true);
-    const unannounced = words !== captureText();
-    if (capture.submit(words))
-      lastEnter.current = { text: reported, at: Date.now(), unannounced, since: "" };
-  }
-
-  function send() {
-    setSentBlank(captureText().trim() === "");
-    enter(captureText());
+  function send(as?: "split" | "one") {
+    setSentBlank(!submit(actions.capture.text(), as));
     input.current?.focus();
   }
 
+  // On iOS an emptied field can keep the height that it had.
+  const lines = text ? MOST_LINES : 1;
+
   return (
     <>
-      <CaptureHint text={text} sentBlank={sentBlank} onSplit={() => input.current?.focus()} />
+      <CaptureHint text={text} sentBlank={sentBlank} onSend={send} />
       <View style={[styles.pill, hasFocus && styles.focused]}>
         <Input
+          {...keys}
           ref={input}
           multiline
           label={t("capture.label")}
           placeholder={t("capture.label")}
           enterKeyHint="send"
           value={text}
-          onChangeText={change}
-          onEnter={enter}
+          onEnter={submit}
           onFocus={() => setHasFocus(true)}
           onBlur={() => setHasFocus(false)}
           style={[
             styles.input,
-            { maxHeight: MOST_LINES * lettering.body.lineHeight * fontScale + gap.xl },
+            { maxHeight: lines * lettering.body.lineHeight * fontScale + gap.xl },
           ]}
         />
         <RoundButton look="solid" icon="arrow-up" label={t("capture.send")} onPress={send} />
@@ -91,9 +70,8 @@ const useStyles = themed((palette) => ({
     flexDirection: "row",
     alignItems: "flex-end",
     gap: gap.s,
-    padding: 3,
     paddingLeft: 20,
-    borderRadius: 28,
+    borderRadius: 25,
     borderWidth: 1,
     borderColor: palette.strongLine,
     backgroundColor: palette.card,

@@ -5,10 +5,9 @@ import { FlatList, StyleSheet, View } from "react-native";
 import { LIMITS } from "@/lib/rules/limits";
 import type { Routine, Spark } from "@/lib/rules/records";
 import { stepsOf } from "@/lib/rules/routines";
-import { fitsAStep, type Destination } from "@/lib/rules/routing";
+import { fitsAStep, hasStep } from "@/lib/rules/routing";
 import { allRows } from "@/lib/rules/table";
-import { actions, useT, useTables } from "@/lib/store";
-import { gap } from "@/theme";
+import { useDraft, useT, useTables } from "@/lib/store";
 
 import { Button } from "../Button";
 import { closeSheet } from "../close-sheet";
@@ -16,44 +15,39 @@ import { LinkRow } from "../LinkRow";
 import { WINDOWED } from "../List";
 import { Sheet } from "../Sheet";
 import { useSurfaces } from "../surfaces";
-import { RoutingDetails } from "./RoutingDetails";
-import type { RowFocus } from "./row-focus";
+import { NAME_PLACE, RoutingDetails, type OnRoute } from "./RoutingDetails";
+import { SheetSubject } from "./SheetSubject";
 
-/** `sparks` are newest first, as the inbox lists them. */
-type Props = { sparks: Spark[]; focus: RowFocus; onRouted(): void; onClosed(): void };
+type Props = { sparks: Spark[]; onRoute: OnRoute; onClosed(): void };
 
-export function RoutineChooser({ sparks, focus, onRouted, onClosed }: Props) {
+export function RoutineChooser({ sparks, onRoute, onClosed }: Props) {
   const t = useT();
   const surfaces = useSurfaces();
   const { routines, routineSteps } = useTables("routines", "routineSteps");
+  const unsavedName = useDraft<string>(NAME_PLACE);
   const [asking, setAsking] = useState<Routine | "new" | null>(null);
   const [only] = sparks.length === 1 ? sparks : [];
   const longSpark = only && !fitsAStep(only.text) ? only : undefined;
 
-  async function route(to: Destination, stepText?: string) {
-    const sparkIds = sparks.map(({ id }) => id).reverse();
-    const result = await focus.after(sparkIds, actions.sparks.route({ sparkIds, to, stepText }));
-    if (result.saved) closeSheet(onRouted);
-  }
-
   function choiceFor(routine: Routine) {
-    const count = stepsOf(routineSteps, routine.id).length;
-    const isFull = count >= LIMITS.steps;
-    function edit() {
-      closeSheet(() => router.push({ pathname: "/routines/edit", params: { id: routine.id } }));
-    }
+    const steps = stepsOf(routineSteps, routine.id);
+    const isFull = steps.length >= LIMITS.steps;
+    const size = t(isFull ? "chooser.full" : "routines.steps", { count: steps.length });
+    const edit = () => router.push({ pathname: "/routines/edit", params: { id: routine.id } });
     return (
       <View style={[surfaces.ruled, styles.choice]}>
         <LinkRow
           icon="list-outline"
           title={routine.name}
-          under={t(isFull ? "chooser.full" : "routines.steps", { count })}
-          onPress={async () =>
-            longSpark && !isFull ? setAsking(routine) : route({ routineId: routine.id })
+          under={only && hasStep(steps, only.text) ? `${size} · ${t("chooser.hasStep")}` : size}
+          onPress={() =>
+            longSpark && !isFull ? setAsking(routine) : onRoute({ routineId: routine.id })
           }
           style={surfaces.fill}
         />
-        {isFull && <Button label={t("common.edit")} about={routine.name} onPress={edit} />}
+        {isFull && (
+          <Button label={t("common.edit")} about={routine.name} onPress={() => closeSheet(edit)} />
+        )}
       </View>
     );
   }
@@ -67,11 +61,12 @@ export function RoutineChooser({ sparks, focus, onRouted, onClosed }: Props) {
 
   return (
     <Sheet title={title} onClosed={onClosed}>
+      {!(asking && longSpark) && <SheetSubject sparks={sparks} />}
       {asking ? (
         <RoutingDetails
           routine={asking === "new" ? undefined : asking}
           longSpark={longSpark}
-          onRoute={route}
+          onRoute={onRoute}
         />
       ) : (
         <>
@@ -84,6 +79,7 @@ export function RoutineChooser({ sparks, focus, onRouted, onClosed }: Props) {
           <LinkRow
             icon="add"
             title={t("routines.new")}
+            under={unsavedName && t("sparks.unsaved", { text: unsavedName.slice(0, LIMITS.step) })}
             onPress={() => setAsking("new")}
             style={[surfaces.ruled, styles.last]}
           />
@@ -94,7 +90,7 @@ export function RoutineChooser({ sparks, focus, onRouted, onClosed }: Props) {
 }
 
 const styles = StyleSheet.create({
-  list: { flexGrow: 0, marginTop: gap.s },
+  list: { flexGrow: 0 },
   choice: { flexDirection: "row", alignItems: "center" },
   last: { minHeight: 60 },
 });

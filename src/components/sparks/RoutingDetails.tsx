@@ -5,38 +5,51 @@ import { LIMITS } from "@/lib/rules/limits";
 import type { Routine, Spark } from "@/lib/rules/records";
 import { suggestedStep, type Destination } from "@/lib/rules/routing";
 import { textFlaw } from "@/lib/rules/text";
-import { useT } from "@/lib/store";
+import { actions, useT } from "@/lib/store";
 
 import { Button } from "../Button";
+import { useDraftText } from "../forms/draft-text";
 import { Field } from "../forms/Field";
+import { UnsavedNote } from "../forms/UnsavedNote";
 import { useSurfaces } from "../surfaces";
 import { Text } from "../Text";
+
+export const NAME_PLACE = "chooser/name";
+
+/** Says whether the change was saved. */
+export type OnRoute = (to: Destination, stepText?: string) => Promise<boolean>;
 
 type Props = {
   /** Without one, it asks for a new routine's name. */
   routine?: Routine;
   /** With one, it asks for words that fit a step. */
   longSpark?: Spark;
-  onRoute(to: Destination, stepText?: string): Promise<void>;
+  onRoute: OnRoute;
 };
 
 export function RoutingDetails({ routine, longSpark, onRoute }: Props) {
   const t = useT();
   const surfaces = useSurfaces();
-  const [name, setName] = useState("");
-  const [step, setStep] = useState(longSpark && suggestedStep(longSpark.text));
+  const [name, setName] = useDraftText(NAME_PLACE);
+  const stepPlace = `chooser/step/${longSpark?.id}`;
+  const [step, setStep] = useDraftText(stepPlace, longSpark && suggestedStep(longSpark.text));
   const [hasTried, setTried] = useState(false);
   const nameFlaw = routine ? undefined : textFlaw(name, LIMITS.routineName);
-  const stepFlaw = step === undefined ? undefined : textFlaw(step, LIMITS.step);
+  const stepFlaw = longSpark && textFlaw(step, LIMITS.step);
 
   async function save() {
     setTried(true);
-    if (!nameFlaw && !stepFlaw)
-      await onRoute(routine ? { routineId: routine.id } : { newName: name }, step);
+    if (nameFlaw || stepFlaw) return;
+    if (
+      !(await onRoute(routine ? { routineId: routine.id } : { newName: name }, longSpark && step))
+    )
+      return;
+    actions.drafts.discard(stepPlace);
+    if (!routine) actions.drafts.discard(NAME_PLACE);
   }
 
   return (
-    <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={surfaces.padded}>
+    <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={surfaces.inSheet}>
       {!routine && (
         <Field
           autoFocus
@@ -66,6 +79,7 @@ export function RoutingDetails({ routine, longSpark, onRoute }: Props) {
           />
         </>
       )}
+      <UnsavedNote place={routine ? stepPlace : NAME_PLACE} />
       <Button look="solid" label={t("common.save")} onPress={save} />
     </ScrollView>
   );

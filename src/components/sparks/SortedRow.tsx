@@ -1,70 +1,46 @@
-import { memo } from "react";
-import { StyleSheet, View } from "react-native";
+import { View } from "react-native";
 
-import type { Spark } from "@/lib/rules/records";
 import { whereabouts } from "@/lib/rules/sparks";
 import { actions, useT, useTables } from "@/lib/store";
-import { gap } from "@/theme";
 
-import { Button } from "../Button";
-import { useSurfaces } from "../surfaces";
-import { Text } from "../Text";
-import type { RowFocus } from "./row-focus";
+import { Icon } from "../Icon";
+import { Row } from "./Row";
+import type { RowProps } from "./row-controls";
+import { useRowStyles } from "./row-styles";
 
-export const SortedRow = memo(function SortedRow({
-  spark,
-  focus,
-}: {
-  spark: Spark;
-  focus: RowFocus;
-}) {
+const ICONS = {
+  done: "checkmark-circle",
+  released: "leaf-outline",
+  routine: "list-outline",
+  gone: "list-outline",
+  keeper: "calendar-outline",
+  oneThing: "flag-outline",
+  unfinishedPick: "flag-outline",
+} as const;
+
+export function SortedRow(props: RowProps) {
   const t = useT();
-  const surfaces = useSurfaces();
-  const where = whereabouts(useTables("routines", "oneThings"), spark);
-  const { id, text } = spark;
-  const isHeld = where.kind === "unfinishedPick";
-  return (
-    <View testID="spark-row" style={surfaces.card}>
-      <View
-        ref={focus.refFor(id)}
-        accessible
-        tabIndex={-1}
-        style={[styles.words, isHeld && styles.alone]}
-      >
-        <Text>{text}</Text>
-        <Text kind="note" ink="quiet">
-          {t(`sorted.where.${where.kind}`, { name: "name" in where ? where.name : "" })}
-        </Text>
-      </View>
-      {!isHeld && (
-        <View style={styles.actions}>
-          <Button
-            small
-            icon="arrow-undo-outline"
-            label={t("sorted.bringBack")}
-            about={text}
-            onPress={() => focus.after([id], actions.sparks.bringBack(id))}
-          />
-          <Button
-            small
-            look="danger"
-            label={t("sorted.deleteForGood")}
-            about={text}
-            onPress={() => focus.after([id], actions.sparks.deleteForGood(id))}
-          />
-        </View>
-      )}
-    </View>
+  const styles = useRowStyles();
+  const { spark, rows } = props;
+  const { kind, name, isDeleted } = whereabouts(
+    useTables("routines", "keepers", "oneThings"),
+    spark,
   );
-});
-
-const styles = StyleSheet.create({
-  words: { gap: 2, paddingHorizontal: gap.l, paddingTop: gap.l },
-  alone: { paddingBottom: gap.l },
-  actions: {
-    flexDirection: "row",
-    flexWrap: "wrap",
-    justifyContent: "space-between",
-    paddingHorizontal: gap.s,
-  },
-});
+  const where = t(`sorted.where.${kind}`, { name });
+  const ways = (["bringBack", "deleteForGood"] as const).map((way) => ({
+    label: t(`sorted.${way}`),
+    onPress: () => rows.sort([spark.id], () => actions.sparks[way](spark.id)),
+  }));
+  return (
+    <Row
+      {...props}
+      mark={
+        <View style={styles.mark}>
+          <Icon name={ICONS[kind]} ink={kind === "done" ? "accent" : "quiet"} />
+        </View>
+      }
+      under={isDeleted ? t("sorted.sinceDeleted", { where }) : where}
+      actions={kind === "unfinishedPick" ? [] : ways}
+    />
+  );
+}

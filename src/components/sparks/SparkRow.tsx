@@ -1,117 +1,45 @@
-import { memo } from "react";
-import { StyleSheet, View } from "react-native";
+import { actions, useT } from "@/lib/store";
 
-import { LIMITS } from "@/lib/rules/limits";
-import type { Spark } from "@/lib/rules/records";
-import { textFlaw } from "@/lib/rules/text";
-import { actions, useRewording, useT } from "@/lib/store";
-import { corner, gap } from "@/theme";
-
-import { Button } from "../Button";
-import { Field } from "../forms/Field";
 import { SwipeRow } from "../platform/SwipeRow";
-import { useSurfaces } from "../surfaces";
 import { Tap } from "../Tap";
-import { Text } from "../Text";
-import type { RowFocus } from "./row-focus";
+import { Tick } from "../Tick";
+import { Row } from "./Row";
+import type { RowProps } from "./row-controls";
+import { useRowStyles } from "./row-styles";
 
-type Props = { spark: Spark; focus: RowFocus; onRoute(sparks: Spark[]): void };
-
-export const SparkRow = memo(function SparkRow({ spark, focus, onRoute }: Props) {
+/** A spark that is waiting. */
+export function SparkRow(props: RowProps) {
   const t = useT();
-  const surfaces = useSurfaces();
-  const { id, text } = spark;
-  const rewording = useRewording(id);
-  if (rewording !== null) return <Rewording text={rewording} onEnd={() => focus.on(id)} />;
-
+  const styles = useRowStyles();
+  const {
+    spark: { id, text },
+    rows,
+  } = props;
+  const release = (as: "letGo" | "done") => () =>
+    rows.sort([id], () => actions.sparks.release([id], as));
   const route = {
     label: t("sparks.addToRoutine"),
     icon: "list-outline",
-    run: () => onRoute([spark]),
+    onPress: () => rows.ask("routine", [id]),
   } as const;
-  const letGo = () => focus.after([id], actions.sparks.letGo([id]));
-  const pick = () => focus.after([id], actions.oneThing.pick({ type: "spark", id }));
+  const pick = {
+    label: t("sparks.makeOneThing"),
+    onPress: () => rows.sort([id], () => actions.oneThing.pick({ type: "spark", id })),
+  };
+  const letGo = {
+    label: t("sparks.letGo"),
+    icon: "leaf-outline",
+    onPress: release("letGo"),
+  } as const;
+  const tick = (
+    <Tap aria-label={`${t("common.done")}: ${text}`} onPress={release("done")} style={styles.mark}>
+      <Tick />
+    </Tap>
+  );
 
   return (
-    <SwipeRow
-      toRight={route}
-      toLeft={{ label: t("sparks.letGo"), icon: "leaf-outline", run: letGo }}
-    >
-      <View testID="spark-row" style={surfaces.card}>
-        <Tap
-          ref={focus.refFor(id)}
-          aria-label={t("sparks.edit", { text })}
-          onPress={() => actions.rewording.begin(spark)}
-          style={styles.text}
-        >
-          <Text>{text}</Text>
-        </Tap>
-        <View style={styles.actions}>
-          <Button small icon={route.icon} label={route.label} about={text} onPress={route.run} />
-          <Button
-            small
-            icon="flag-outline"
-            label={t("sparks.makeOneThing")}
-            about={text}
-            onPress={pick}
-          />
-          <Button
-            small
-            look="quiet"
-            icon="leaf-outline"
-            label={t("sparks.letGo")}
-            about={text}
-            onPress={letGo}
-          />
-        </View>
-      </View>
+    <SwipeRow toRight={route} toLeft={letGo} isLocked={props.isOpen}>
+      <Row {...props} mark={tick} actions={[route, pick, letGo]} />
     </SwipeRow>
   );
-});
-
-function Rewording({ text, onEnd }: { text: string; onEnd(): void }) {
-  const t = useT();
-  const surfaces = useSurfaces();
-  const { type, save, cancel } = actions.rewording;
-  const finish = async () => (await save()) && onEnd();
-  return (
-    <View testID="spark-row" style={[surfaces.card, surfaces.padded]}>
-      <Field
-        autoFocus
-        multiline
-        label={t("sparks.editLabel")}
-        value={text}
-        onChangeText={type}
-        onEnter={(latest) => {
-          type(latest);
-          void finish();
-        }}
-        flaw={textFlaw(text, LIMITS.spark)}
-        limit={LIMITS.spark}
-      />
-      <View style={surfaces.buttons}>
-        <Button look="solid" label={t("common.save")} onPress={finish} />
-        <Button
-          look="quiet"
-          label={t("common.cancel")}
-          onPress={async () => (await cancel()) && onEnd()}
-        />
-      </View>
-    </View>
-  );
 }
-
-const styles = StyleSheet.create({
-  text: {
-    paddingHorizontal: gap.l,
-    paddingTop: 20,
-    paddingBottom: gap.xs,
-    borderRadius: corner.m,
-  },
-  actions: {
-    flexDirection: "row",
-    flexWrap: "wrap",
-    justifyContent: "space-between",
-    paddingHorizontal: gap.s,
-  },
-});

@@ -1,42 +1,47 @@
-import { isoOf } from "./calendar";
 import { accept, refuse, type Context, type Data, type Outcome } from "./data";
 import { LIMITS } from "./limits";
+import { pasteLimitPassed, readList } from "./paste";
+import { nextOrder } from "./spark-lists";
+import { longestLink, toSparkWords, type SparkWords } from "./spark-words";
+import { newSpark } from "./sparks";
 import { rowById } from "./table";
-import { lengthOf, linesOf, splitToFit } from "./text";
+import { isWithin, lengthOf, oneLine, splitToFit } from "./text";
 
-export type CapturedSpark = { id: string; text: string };
+export type CapturedSpark = SparkWords & { id: string };
 
 /** What the words in the capture field would become. */
 type Reading =
   | { kind: "blank" }
-  | { kind: "overLimit"; limit: "captureLines" | "captureLength" }
+  | { kind: "overLimit"; limit: "captureLines" | "captureLength" | "link" }
   /** With `tooLong`, `sparks` is the split that the user may accept. */
-  | { kind: "fits" | "tooLong"; sparks: string[]; longest: number };
+  | { kind: "fits" | "tooLong"; sparks: SparkWords[]; longest: number; asOne?: SparkWords };
 
-const BULLET = /^([-*+–—·](\s+|$)|[•◦▪▫‣●○]\s*|\(?\d{1,3}[.)](\s+|$)|\d{1,3}[、）]\s*)/;
-const TICK_BOX = /^(\[[ xX]?\]|[☐☑☒□✓✔✅]\uFE0F?)\s*/;
-
-const withoutListMarks = (line: string) => line.replace(BULLET, "").replace(TICK_BOX, "");
+const fitsASpark = (line: string) => toSparkWords(line) !== undefined;
 
 export function readCapture(text: string): Reading {
-  // A code point is at most two UTF-16 units, so a huge paste is refused without being counted.
-  if (text.length > 2 * LIMITS.captureLength || lengthOf(text) > LIMITS.captureLength) {
-    return { kind: "overLimit", limit: "captureLength" };
-  }
-  const typed = linesOf(text);
-  if (typed.length > LIMITS.captureLines) return { kind: "overLimit", limit: "captureLines" };
-  const lines = typed.length > 1 ? typed.map(withoutListMarks).filter(Boolean) : typed;
-  if (lines.length === 0) return { kind: "blank" };
-  const longest = Math.max(...lines.map(lengthOf));
-  if (longest <= LIMITS.spark) return { kind: "fits", sparks: lines, longest };
-  const sparks = lines.flatMap((line) => splitToFit(line, LIMITS.spark));
-  return { kind: "tooLong", sparks, longest };
+  const limit = pasteLimitPassed(text);
+  if (limit) return { kind: "overLimit", limit };
+  if (!isWithin(LIMITS.link, longestLink(text))) return { kind: "overLimit", limit: "link" };
+  const items = readList(text, fitsASpark);
+  if (items.length === 0) return { kind: "blank" };
+  return {
+    kind: items.every(fitsASpark) ? "fits" : "tooLong",
+    sparks: items
+      .flatMap((item) => (fitsASpark(item) ? item : splitToFit(item, fitsASpark)))
+      .map((line) => toSparkWords(line)!),
+    longest: Math.max(...items.map((item) => lengthOf(toSparkWords(item)?.text ?? item))),
+    asOne: items.length > 1 ? toSparkWords(oneLine(text)) : undefined,
+  };
 }
 
-/** Ids are minted at Enter, so replaying a capture after a kill adds nothing twice. */
-export function captureSparks(data: Data, captured: CapturedSpark[], { now }: Context): Outcome {
+/**
+ * Ids are minted at Enter, so replaying a capture after a kill adds nothing twice. The first of
+ * several stands highest, so that a list reads from the top down.
+ */
+export function captureSparks(data: Data, captured: CapturedSpark[], context: Context): Outcome {
+  const top = nextOrder(data.sparks) + captured.length - 1;
   const sparks = captured
-    .filter(({ id }) => !rowById(data.sparks, id))
-    .map((one) => ({ ...one, createdAt: isoOf(now), status: "inbox" as const, routedTo: null }));
+    .map((one, index) => newSpark(one, top - index, context))
+    .filter(({ id }) => !rowById(data.sparks, id));
   return sparks.length ? accept({ put: { sparks } }) : refuse("nothingToDo");
 }

@@ -49,15 +49,16 @@ export const completionsOf = (table: Table<KeeperLog>, keeperId: string): Keeper
     .flatMap((page) => page.filter((log): log is KeeperLog => log?.keeperId === keeperId))
     .sort((a, b) => Number(a.doneAt < b.doneAt) - Number(a.doneAt > b.doneAt));
 
-export function saveKeeper(data: Data, id: string, form: KeeperForm, { now }: Context): Outcome {
+export function saveKeeper(data: Data, id: string, form: KeeperForm, { now }: Context) {
   const createdAt = rowById(data.keepers, id)?.createdAt ?? isoOf(now);
   return accept({ put: { keepers: [{ id, ...form, title: oneLine(form.title), createdAt }] } });
 }
 
-export function deleteKeeper(data: Data, id: string): Outcome {
-  if (!rowById(data.keepers, id)) return refuse("nothingToDo");
+export function deleteKeeper(data: Data, id: string): Outcome<Keeper> {
+  const keeper = rowById(data.keepers, id);
+  if (!keeper) return refuse("nothingToDo");
   const keeperLogs = completionsOf(data.keeperLogs, id).map((log) => log.id);
-  return accept({ remove: { keepers: [id], keeperLogs } });
+  return { change: { remove: { keepers: [id], keeperLogs } }, result: keeper };
 }
 
 export function markKeeperDone(data: Data, id: string, { today, newId }: Context): Outcome<Keeper> {

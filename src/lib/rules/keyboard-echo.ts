@@ -1,15 +1,20 @@
 import { distance } from "fastest-levenshtein";
 
-/** A keyboard can still report on words after Enter has taken them out of the field. */
+// A phone's field empties a moment after Enter, and until then its keyboard reports on the old
+// words. Nothing is taken out of a report without evidence that it is one of those.
+
 export type LastEnter = {
+  /** All that the field held. */
   text: string;
   at: number;
   /** Enter carried words that no change event had reported yet. */
   unannounced: boolean;
+  /** The keys pressed since. */
+  keys: string;
 };
 
-/** Too short for a person to write the same thought again. */
-const ECHO_MS = 600;
+/** Longer than a field takes to empty, and shorter than a paste takes a person. */
+const ECHO_MS = 400;
 
 function isAutocorrection(before: string, after: string) {
   const lastWord = (text: string) => /[^\s\d]{3,}$/.exec(text.trim().slice(-80))?.[0];
@@ -22,18 +27,14 @@ function isAutocorrection(before: string, after: string) {
   );
 }
 
-/**
- * The part of a keyboard's report that is new since the last Enter. `clearsLate` is true on
- * phones, where keys pressed before the native field has emptied land behind the old words.
- */
+/** The part of a keyboard's report that is new since the last Enter. */
 export function newSinceEnter(
-  report: { text: string; at: number; isEnter: boolean },
-  last: LastEnter | null,
-  clearsLate: boolean,
+  { text, at, isEnter }: { text: string; at: number; isEnter: boolean },
+  last: LastEnter | undefined,
 ): string {
-  const { text, at, isEnter } = report;
   if (!last || Math.abs(at - last.at) > ECHO_MS) return text;
+  if (last.keys) return text === last.text + last.keys ? last.keys : text;
   if (text === last.text) return isEnter || last.unannounced ? "" : text;
-  if (clearsLate && text.startsWith(last.text)) return text.slice(last.text.length).trimStart();
-  return isAutocorrection(last.text, text) ? "" : text;
+  // Enter itself accepts a pending correction. The spark has the words as they were typed.
+  return !isEnter && isAutocorrection(last.text, text) ? "" : text;
 }

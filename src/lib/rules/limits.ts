@@ -2,6 +2,7 @@
 export const LIMITS = {
   spark: 200,
   sparkCounterFrom: 180,
+  link: 2000,
   captureLines: 200,
   captureLength: 40_000,
   oneThing: 200,
@@ -17,4 +18,4 @@ export const LIMITS = {
   backupMegabytes: 50,
 } as const;
 
-export const SCHEMA_VERSION = 1;
+export const SCHEMA_VERSION = 2;

@@ -62,5 +62,7 @@ export function saveMed(data: Data, id: string, form: MedForm, context: Context)
 }
 
 /** Its logs stay, each with the med's name. */
-export const deleteMed = (data: Data, id: string): Outcome =>
-  rowById(data.meds, id) ? accept({ remove: { meds: [id] } }) : refuse("nothingToDo");
+export function deleteMed(data: Data, id: string): Outcome<Med> {
+  const med = rowById(data.meds, id);
+  return med ? { change: { remove: { meds: [id] } }, result: med } : refuse("nothingToDo");
+}

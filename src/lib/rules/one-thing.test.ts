@@ -2,11 +2,14 @@ import { keeperOf, routineOf, sparksOf } from "@/testing/sample";
 import { World } from "@/testing/world";
 
 import { isWelcomedBack, recordOpen } from "./days-away";
+import { markKeeperDone } from "./keepers";
 import * as picks from "./one-thing";
-import { deleteRoutine } from "./routines";
-import { bringBack, findSparks } from "./sparks";
+import { deleteRoutine, finishRun, saveRoutine } from "./routines";
+import { topSparks } from "./spark-lists";
+import { bringBack, whereabouts } from "./sparks";
 
 const SPARK: picks.Source = { type: "spark", id: "spark-0" };
+const MORNING: picks.Source = { type: "routine", id: "morning" };
 const LAUNDRY: picks.Source = { type: "text", text: "Laundry" };
 
 const pick = (world: World, source: picks.Source) =>
@@ -14,12 +17,13 @@ const pick = (world: World, source: picks.Source) =>
 const today = (world: World) => picks.pickOn(world.data.oneThings, world.context.today);
 const offer = (world: World) =>
   picks.carryOverOffer(world.data.oneThings, world.context.today)?.title;
-const inbox = (world: World) => findSparks(world.data.sparks, "inbox").map(({ text }) => text);
+const inbox = (world: World) => topSparks(world.data.sparks, "inbox").map(({ text }) => text);
 const start = (world: World) =>
   world.run((data, context) => picks.startOneThing(data, today(world)!.id, context));
 const finish = (world: World) =>
   world.run((data, context) => picks.finishOneThing(data, today(world)!.id, context));
-const clear = (world: World) => world.run((data) => picks.clearOneThing(data, today(world)!.id));
+const clear = (world: World) =>
+  world.run((data, context) => picks.clearOneThing(data, today(world)!.id, context));
 
 function withPickedSpark() {
   const world = new World(sparksOf("old", "new"));
@@ -70,8 +74,125 @@ describe("a picked spark", () => {
     const world = new World(sparksOf("old"));
     pick(world.goTo("2027-01-10 08:00"), LAUNDRY);
     pick(world.goTo("2027-01-05 08:00"), SPARK);
-    world.goTo("2027-01-12 08:00").run(picks.declineCarryOver);
-    expect(inbox(world)).toEqual(["old"]);
+    world.goTo("2027-01-12 08:00").run(picks.returnStrandedWords);
+    expect([inbox(world), offer(world)]).toEqual([["old"], "Laundry"]);
+  });
+});
+
+describe.each([
+  [SPARK, "old", ["old"]],
+  [LAUNDRY, "Laundry", ["Laundry", "old"]],
+])("%j, picked while the date was wrongly ahead,", (source, title, words) => {
+  const putRight = (world: World) => {
+    pick(world.goTo("2031-01-01 08:00"), source);
+    world.goTo("2027-01-06 08:00").run(picks.returnStrandedWords);
+    return world;
+  };
+
+  test("is offered on Home when the date is put right", () => {
+    expect(offer(putRight(new World(sparksOf("old"))))).toBe(title);
+  });
+
+  test("is in the inbox, once, if the day has a pick of its own", () => {
+    const world = new World({ ...sparksOf("old"), ...routineOf("Morning", ["wake"]) });
+    pick(world, MORNING);
+    start(world);
+    finish(world);
+    expect(putRight(world).run(picks.returnStrandedWords)).toBe("nothingToDo");
+    expect(inbox(world)).toEqual(words);
+  });
+});
+
+describe("a pick in the user's own words", () => {
+  const picked = () => {
+    const world = new World(routineOf("Morning", ["wake"]));
+    pick(world, LAUNDRY);
+    return world;
+  };
+  const nextDay = (world: World) => world.goTo("2027-01-07 08:00");
+
+  test.each<[string, (world: World) => unknown, string[]]>([
+    ["Not now", (world) => nextDay(world).run(picks.declineCarryOver), ["Laundry"]],
+    ["Change to a routine", (world) => pick(world, MORNING), ["Laundry"]],
+    [
+      "other words on another day",
+      (world) => pick(nextDay(world), { type: "text", text: "Tax" }),
+      ["Laundry"],
+    ],
+    ["the same words on another day", (world) => pick(nextDay(world), LAUNDRY), []],
+    ["rewording", (world) => pick(world, { type: "text", text: "Laundry, darks" }), []],
+    ["Carry over", (world) => nextDay(world).run(picks.carryOver), []],
+    ["Clear", clear, []],
+  ])("after %s leaves the inbox as it should", (_, end, words) => {
+    const world = picked();
+    end(world);
+    world.run(picks.returnStrandedWords);
+    expect(inbox(world)).toEqual(words);
+  });
+});
+
+test.each([SPARK, LAUNDRY])(
+  "a finished pick stays in Sorted earlier as done, once, when another takes the day",
+  (source) => {
+    const world = new World(sparksOf("Laundry"));
+    pick(world, source);
+    start(world);
+    finish(world);
+    pick(world, { type: "text", text: "Tax" });
+    const sorted = topSparks(world.data.sparks, "sorted");
+    expect(sorted.map((one) => [one.text, whereabouts(world.data, one).kind])).toEqual([
+      ["Laundry", "done"],
+    ]);
+  },
+);
+
+describe("a pick follows its source", () => {
+  const NAILS: picks.Source = { type: "keeper", id: "nails" };
+  const sources = { keepers: [keeperOf("Nails")], ...routineOf("Morning", ["wake"]) };
+
+  describe.each<[picks.Source, (world: World) => unknown]>([
+    [NAILS, (world) => world.run((data, context) => markKeeperDone(data, "nails", context))],
+    [MORNING, (world) => world.run((data, context) => finishRun(data, "morning", context))],
+  ])("finishing %j on its own screen", (source, finishSource) => {
+    test("finishes today's pick", () => {
+      const world = new World(sources);
+      pick(world, source);
+      finishSource(world);
+      expect(today(world)?.status).toBe("done");
+    });
+
+    test("ends the offer to carry it over", () => {
+      const world = new World(sources);
+      pick(world, source);
+      finishSource(world.goTo("2027-01-09 08:00"));
+      expect([offer(world), world.rows.sparks]).toEqual([undefined, []]);
+    });
+  });
+
+  test("a version 1 pick whose keeper was done is not offered", () => {
+    const world = new World(sources);
+    pick(world, NAILS);
+    const keepers = [keeperOf("Nails", { lastDoneAt: "2027-01-06" })];
+    expect(
+      offer(new World({ keepers, oneThings: [...world.rows.oneThings] }, "2027-01-07 08:00")),
+    ).toBeUndefined();
+  });
+
+  test("it takes a new name, keeps it once the source is deleted, and is then the user's own words", () => {
+    const world = new World(sources);
+    pick(world, MORNING);
+    world.run((data, context) =>
+      saveRoutine(
+        data,
+        "morning",
+        { name: "Dawn", steps: [{ id: "s", text: "s", isNew: true }] },
+        context,
+      ),
+    );
+    expect(today(world)?.title).toBe("Dawn");
+    world.run((data) => deleteRoutine(data, "morning"));
+    world.goTo("2027-01-07 08:00").run(picks.declineCarryOver);
+    expect(inbox(world)).toEqual(["Dawn"]);
   });
 });
 

@@ -11,69 +11,70 @@ import {
 import { endWelcome } from "./days-away";
 import { markKeeperDone } from "./keepers";
 import { LIMITS } from "./limits";
-import type { OneThing } from "./records";
-import { backInInbox, sparksInInbox } from "./sparks";
-import { latestBefore, rowById, rowFilter, rowsSince, type Table } from "./table";
+import { heldBy, heldSpark, isOwnWords, wordsDone, wordsInInbox } from "./pick-words";
+import type { OneThing, Spark } from "./records";
+import { sorted, unsortedSparks } from "./sparks";
+import { lastRow, latestBefore, rowById, rowFilter, rowsSince, type Table } from "./table";
 import { oneLine, textFlaw } from "./text";
 
 export type Source =
   { type: "routine" | "keeper" | "spark"; id: string } | { type: "text"; text: string };
 
-const isOpen = (pick: OneThing) => pick.status !== "done" && !pick.closed;
+const isOpen = (pick: OneThing | undefined): pick is OneThing =>
+  !!pick && pick.status !== "done" && !pick.closed;
 const openSparkPicks = rowFilter<OneThing>((pick) => pick.sourceType === "spark" && isOpen(pick));
 
-export const pickOn = (picks: Table<OneThing>, day: string) =>
+const recordOn = (picks: Table<OneThing>, day: string) =>
   rowsSince(picks, day).find((pick) => pick.date === day);
 
-/** The latest earlier pick, if it is unfinished. Older ones never queue behind it. */
+/** A date can come round twice, through travel or a wrong clock, with its pick ended meanwhile. */
+export function pickOn(picks: Table<OneThing>, day: string) {
+  const pick = recordOn(picks, day);
+  return pick?.closed ? undefined : pick;
+}
+
+/**
+ * The latest earlier pick, if it is unfinished. Older ones never queue behind it. The last pick
+ * made counts as earlier though the clock has since gone back past its date.
+ */
 export function carryOverOffer(picks: Table<OneThing>, today: string) {
-  const latest = pickOn(picks, today) ? undefined : latestBefore(picks, today);
-  return latest && isOpen(latest) ? latest : undefined;
+  if (pickOn(picks, today)) return undefined;
+  const last = lastRow(picks);
+  return [last && last.date > today ? last : undefined, latestBefore(picks, today)].find(isOpen);
 }
 
-function sparkHeldBy(data: Data, pick: OneThing) {
-  const spark = rowById(data.sparks, pick.sourceId);
-  return pick.status !== "done" && spark?.routedTo === pick.id ? [spark] : [];
+/** The one pick that Home has on it: today's, or else the one it offers to carry over. */
+export const pickOnHome = (picks: Table<OneThing>, today: string) =>
+  pickOn(picks, today) ?? carryOverOffer(picks, today);
+
+/** The user's own unfinished words for today, which Change opens with. */
+export function wordsToChange(data: Data, today: string) {
+  const pick = pickOn(data.oneThings, today);
+  return isOpen(pick) && isOwnWords(data, pick) ? pick.title : "";
 }
 
-function closeEarlierPicks(data: Data, today: string): Change {
-  const offer = carryOverOffer(data.oneThings, today);
-  // Travel or a corrected clock can leave a spark with a pick that is never offered.
-  const holding = openSparkPicks.rows(data.oneThings).filter((pick) => pick.date < today);
-  const picks = [...new Set(offer ? [offer, ...holding] : holding)];
-  return {
-    put: {
-      oneThings: picks.map((pick) => ({ ...pick, closed: true })),
-      sparks: picks.flatMap((pick) => sparkHeldBy(data, pick)).map(backInInbox),
-    },
-  };
+/** Ends a pick. Its words go to the inbox, or if it was finished to Sorted earlier. */
+function end(data: Data, pick: OneThing, context: Context, { keepWords = true } = {}): Change {
+  const words = pick.status === "done" ? wordsDone : keepWords ? wordsInInbox : () => [];
+  const sparks = words(data, pick, context);
+  return pick.date === context.today
+    ? { remove: { oneThings: [pick.id] }, put: { sparks } }
+    : { put: { oneThings: [{ ...pick, closed: true }], sparks } };
 }
-
-const dropPick = (data: Data, pick: OneThing): Change => ({
-  remove: { oneThings: [pick.id] },
-  put: { sparks: sparkHeldBy(data, pick).map(backInInbox) },
-});
 
 type Choice = Pick<OneThing, "sourceType" | "sourceId" | "title" | "status" | "startedAt">;
 
-function setToday(data: Data, choice: Choice, takesSpark: boolean, context: Context): Change {
+function setToday(data: Data, choice: Choice, sparks: Spark[], context: Context): Change {
   const { sourceType, sourceId, title, status, startedAt } = choice;
-  const id = context.newId();
-  const current = pickOn(data.oneThings, context.today);
-  const spark = takesSpark ? rowById(data.sparks, sourceId) : undefined;
-  return combine(
-    closeEarlierPicks(data, context.today),
-    current ? dropPick(data, current) : {},
-    endWelcome(context),
-    {
-      put: {
-        oneThings: [
-          { id, date: context.today, sourceType, sourceId, title, status, startedAt, doneAt: null },
-        ],
-        sparks: spark ? [{ ...spark, status: "routed", routedTo: id, routedKind: "oneThing" }] : [],
-      },
+  const [id, date] = [context.newId(), context.today];
+  const replaced = recordOn(data.oneThings, date);
+  return combine(endWelcome(context), {
+    remove: { oneThings: replaced && [replaced.id] },
+    put: {
+      oneThings: [{ id, date, sourceType, sourceId, title, status, startedAt, doneAt: null }],
+      sparks: sorted(data, sparks, heldBy(id), context),
     },
-  );
+  });
 }
 
 function titleOf(data: Data, source: Source) {
@@ -85,7 +86,7 @@ function titleOf(data: Data, source: Source) {
     case "keeper":
       return rowById(data.keepers, source.id)?.title;
     case "spark":
-      return sparksInInbox(data, [source.id])[0]?.text;
+      return unsortedSparks(data, [source.id])[0]?.text;
   }
 }
 
@@ -95,25 +96,67 @@ export function pickOneThing(data: Data, source: Source, context: Context): Outc
   const flaw = textFlaw(title, LIMITS.oneThing);
   if (flaw) return refuse(flaw);
   const sourceId = source.type === "text" ? null : source.id;
-  const choice: Choice = {
-    sourceType: source.type,
-    sourceId,
-    title,
-    status: "picked",
-    startedAt: null,
-  };
-  return { change: setToday(data, choice, source.type === "spark", context), result: title };
+  const old = pickOnHome(data.oneThings, context.today);
+  const isSame = isOpen(old) && old.sourceId === sourceId && old.title === title;
+  const isReworded = source.type === "text" && wordsToChange(data, context.today) !== "";
+  const choice: Choice = isSame
+    ? old
+    : { sourceType: source.type, sourceId, title, status: "picked", startedAt: null };
+  const change = combine(
+    old ? end(data, old, context, { keepWords: !isSame && !isReworded }) : {},
+    setToday(
+      data,
+      choice,
+      source.type === "spark" ? unsortedSparks(data, [source.id]) : [],
+      context,
+    ),
+  );
+  return { change, result: title };
 }
 
 export function carryOver(data: Data, context: Context): Outcome {
   const offer = carryOverOffer(data.oneThings, context.today);
   if (!offer) return refuse("nothingToDo");
-  return accept(setToday(data, offer, sparkHeldBy(data, offer).length > 0, context));
+  return accept(
+    combine(
+      end(data, offer, context, { keepWords: false }),
+      setToday(data, offer, heldSpark(data, offer), context),
+    ),
+  );
 }
 
-export function declineCarryOver(data: Data, { today }: Context): Outcome {
-  if (!carryOverOffer(data.oneThings, today)) return refuse("nothingToDo");
-  return accept(closeEarlierPicks(data, today));
+/** The result is the pick's title, and whether its words are now in the inbox. */
+function ended(data: Data, pick: OneThing, context: Context, keepWords: boolean) {
+  const change = end(data, pick, context, { keepWords });
+  const isInInbox = change.put?.sparks?.[0]?.status === "inbox";
+  return { change, result: { title: pick.title, isInInbox } };
+}
+
+export function declineCarryOver(data: Data, context: Context) {
+  const offer = carryOverOffer(data.oneThings, context.today);
+  return offer ? ended(data, offer, context, true) : refuse("nothingToDo");
+}
+
+export function clearOneThing(data: Data, id: string, context: Context) {
+  const pick = rowById(data.oneThings, id);
+  return pick ? ended(data, pick, context, !isOwnWords(data, pick)) : refuse("nothingToDo");
+}
+
+/**
+ * A changed clock can leave an unfinished pick off Home. Its words go to the inbox, and the pick
+ * stays, since the clock may be the one that is wrong now.
+ */
+export function returnStrandedWords(data: Data, context: Context): Outcome {
+  const onHome = pickOnHome(data.oneThings, context.today);
+  const changes = [...new Set([lastRow(data.oneThings), ...openSparkPicks.rows(data.oneThings)])]
+    .filter(isOpen)
+    .filter((pick) => pick !== onHome)
+    .flatMap((pick) =>
+      wordsInInbox(data, pick, context).map((spark): Change => ({
+        put: { sparks: [spark], oneThings: [{ ...pick, sourceType: "spark", sourceId: spark.id }] },
+      })),
+    );
+  return changes.length ? accept(combine(...changes)) : refuse("nothingToDo");
 }
 
 export function startOneThing(data: Data, id: string, { now }: Context): Outcome {
@@ -122,19 +165,24 @@ export function startOneThing(data: Data, id: string, { now }: Context): Outcome
   return accept({ put: { oneThings: [{ ...pick, status: "started", startedAt: isoOf(now) }] } });
 }
 
-export function finishOneThing(data: Data, id: string, context: Context): Outcome {
+export function finished(data: Data, pick: OneThing, context: Context): Change {
+  const doneAt = isoOf(context.now);
+  const startedAt = pick.startedAt ?? doneAt;
+  return {
+    put: {
+      oneThings: [{ ...pick, status: "done", startedAt, doneAt, filed: true }],
+      sparks: wordsDone(data, pick, context),
+    },
+  };
+}
+
+export function finishOneThing(data: Data, id: string, context: Context): Outcome<string> {
   const pick = rowById(data.oneThings, id);
   if (pick?.status !== "started") return refuse("nothingToDo");
   const keeper = pick.sourceType === "keeper" && markKeeperDone(data, pick.sourceId ?? "", context);
-  return accept(
-    combine(
-      { put: { oneThings: [{ ...pick, status: "done", doneAt: isoOf(context.now) }] } },
-      keeper && "change" in keeper ? keeper.change : {},
-    ),
+  const change = combine(
+    finished(data, pick, context),
+    keeper && "change" in keeper ? keeper.change : {},
   );
-}
-
-export function clearOneThing(data: Data, id: string): Outcome {
-  const pick = rowById(data.oneThings, id);
-  return pick ? accept(dropPick(data, pick)) : refuse("nothingToDo");
+  return { change, result: pick.title };
 }

@@ -2,7 +2,8 @@ import { DAY, daysAround, MINUTE, shiftDay, weekdayOf } from "./calendar";
 import type { Data, Moment } from "./data";
 import { alertsAt, awaitedDoses, doseKey, dosesOn, isMarked, isSnoozing, type Dose } from "./doses";
 import { dueDate } from "./keepers";
-import type { Keeper, Med } from "./records";
+import { withReminder } from "./later";
+import type { Keeper, Med, Spark } from "./records";
 import { allRows } from "./table";
 import { instantOf, timeAt } from "./zone";
 
@@ -28,6 +29,7 @@ export type Alert = { id: string; at: number } & (
   | { kind: "dose" | "followUp"; dose: Dose }
   | { kind: "repeat"; med: Med; time: string; weekday: number | undefined }
   | { kind: "keeper"; keeper: Keeper }
+  | { kind: "spark"; spark: Spark }
   | { kind: "openApp" }
 );
 
@@ -101,6 +103,13 @@ function keeperAlerts(data: Data, zone: string): Alert[] {
   });
 }
 
+const sparkAlerts = (data: Data, zone: string) =>
+  withReminder.rows(data.sparks).map((spark): Alert => {
+    const { id, backOn = "", remindAt = "" } = spark;
+    const at = instantOf(backOn, remindAt, zone);
+    return { kind: "spark", id: `spark/${id}/${backOn}/${remindAt}`, at, spark };
+  });
+
 /** What may be on screen, most wanted first, so that an absence leaves no pile. */
 function showable(ringing: Dose[][], keepers: Alert[], { now, today, zone }: Moment): Alert[] {
   const midnight = instantOf(today, "00:00", zone);
@@ -124,7 +133,7 @@ export function planReminders(data: Data, moment: Moment, capabilities: Capabili
       .filter((dose) => isSnoozing(dose, now))
       .map(doseAlert),
   );
-  const keepers = keeperAlerts(data, zone);
+  const keepers = [...keeperAlerts(data, zone), ...sparkAlerts(data, zone)];
 
   // One more week than is scheduled, to find the first dose that is left out.
   const days = daysAround(today, 0, capabilities.daysAhead + 7);

@@ -1,7 +1,7 @@
 import { isoOf } from "./calendar";
 import { accept, refuse, type Context, type Data, type Outcome } from "./data";
 import type { RoutineForm } from "./forms";
-import type { RoutineRun, RoutineStep } from "./records";
+import type { Routine, RoutineRun, RoutineStep } from "./records";
 import { allRows, groupedBy, memoize, rowById, rowFilter, type Table } from "./table";
 import { oneLine } from "./text";
 
@@ -24,6 +24,16 @@ export const openRunOf = (table: Table<RoutineRun>, routineId: string) =>
 
 export const tickedCount = (steps: readonly RoutineStep[], run: RoutineRun | undefined) =>
   steps.filter((step) => run?.checkedStepIds.includes(step.id)).length;
+
+/** The open run that was ticked last, if any has a tick left. */
+export function runLeftOff(table: Table<RoutineRun>) {
+  const tickedAt = (run: RoutineRun) => Date.parse(run.tickedAt ?? run.startedAt);
+  return openRuns
+    .rows(table)
+    .filter((run) => run.checkedStepIds.length)
+    .sort((a, b) => tickedAt(a) - tickedAt(b))
+    .at(-1);
+}
 
 /** Steps keep their ids, so ticks survive renaming and reordering. */
 export function saveRoutine(data: Data, id: string, form: RoutineForm, { now }: Context): Outcome {
@@ -49,44 +59,55 @@ export function saveRoutine(data: Data, id: string, form: RoutineForm, { now }: 
   });
 }
 
-export function deleteRoutine(data: Data, id: string): Outcome {
-  if (!rowById(data.routines, id)) return refuse("nothingToDo");
+export function deleteRoutine(data: Data, id: string): Outcome<Routine> {
+  const routine = rowById(data.routines, id);
+  if (!routine) return refuse("nothingToDo");
   const ownIds = (table: Table<{ id: string; routineId: string }>) =>
     allRows(table).flatMap((row) => (row.routineId === id ? row.id : []));
-  return accept({
-    remove: {
-      routines: [id],
-      routineSteps: ownIds(data.routineSteps),
-      routineRuns: ownIds(data.routineRuns),
-    },
-  });
+  const remove = {
+    routines: [id],
+    routineSteps: ownIds(data.routineSteps),
+    routineRuns: ownIds(data.routineRuns),
+  };
+  return { change: { remove }, result: routine };
 }
+
+const openOrNewRun = (data: Data, routineId: string, context: Context): RoutineRun =>
+  openRunOf(data.routineRuns, routineId) ?? {
+    id: context.newId(),
+    routineId,
+    startedAt: isoOf(context.now),
+    checkedStepIds: [],
+    finishedAt: null,
+  };
 
 /** The first tick begins a run. Only Finish or Start fresh ends one. */
 export function tickStep(data: Data, stepId: string, ticked: boolean, context: Context): Outcome {
   const step = rowById(data.routineSteps, stepId);
   if (!step) return refuse("nothingToDo");
-  const run = openRunOf(data.routineRuns, step.routineId) ?? {
-    id: context.newId(),
-    routineId: step.routineId,
-    startedAt: isoOf(context.now),
-    checkedStepIds: [],
-    finishedAt: null,
-  };
+  const run = openOrNewRun(data, step.routineId, context);
   if (run.checkedStepIds.includes(stepId) === ticked) return refuse("nothingToDo");
   const checkedStepIds = stepsOf(data.routineSteps, step.routineId)
     .map(({ id }) => id)
     .filter((id) => (id === stepId ? ticked : run.checkedStepIds.includes(id)));
-  return accept({ put: { routineRuns: [{ ...run, checkedStepIds }] } });
+  // Later than any other tick, even one made while the clock ran ahead.
+  const lastTick = Date.parse(runLeftOff(data.routineRuns)?.tickedAt ?? "") || 0;
+  const tickedAt = isoOf(Math.max(context.now, lastTick + 1));
+  return accept({ put: { routineRuns: [{ ...run, checkedStepIds, tickedAt }] } });
 }
 
-export function finishRun(data: Data, routineId: string, { now }: Context): Outcome {
-  const run = openRunOf(data.routineRuns, routineId);
-  if (!run) return refuse("nothingToDo");
-  return accept({ put: { routineRuns: [{ ...run, finishedAt: isoOf(now) }] } });
+export function finishRun(data: Data, routineId: string, context: Context): Outcome<Routine> {
+  const routine = rowById(data.routines, routineId);
+  if (!routine) return refuse("nothingToDo");
+  const run = { ...openOrNewRun(data, routineId, context), finishedAt: isoOf(context.now) };
+  return { change: { put: { routineRuns: [run] } }, result: routine };
 }
 
-export function startFresh(data: Data, routineId: string): Outcome {
-  const run = openRunOf(data.routineRuns, routineId);
-  return run ? accept({ remove: { routineRuns: [run.id] } }) : refuse("nothingToDo");
+export function startFresh(data: Data, routineId: string): Outcome<Routine> {
+  const [routine, run] = [
+    rowById(data.routines, routineId),
+    openRunOf(data.routineRuns, routineId),
+  ];
+  if (!routine || !run) return refuse("nothingToDo");
+  return { change: { remove: { routineRuns: [run.id] } }, result: routine };
 }

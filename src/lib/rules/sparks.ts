@@ -1,83 +1,118 @@
-import { accept, refuse, type Data, type Outcome } from "./data";
-import { LIMITS } from "./limits";
+import { isoOf } from "./calendar";
+import { accept, refuse, type Data, type Moment, type Outcome } from "./data";
 import type { Spark } from "./records";
-import { joinAll, memoize, rowById, rowFilter, type Table } from "./table";
-import { oneLine, searchable, textFlaw } from "./text";
+import { listOf, nextOrder } from "./spark-lists";
+import { sparkFlaw, toSparkWords, wholeText, type SparkWords } from "./spark-words";
+import { rowById } from "./table";
+import { oneLine } from "./text";
 
-export const sparkLists = {
-  inbox: rowFilter<Spark>((spark) => spark.status === "inbox"),
-  sorted: rowFilter<Spark>((spark) => spark.status !== "inbox"),
-};
-
-export type SparkList = keyof typeof sparkLists;
-
-const searchTexts = memoize((sparks: Spark[]) => sparks.map((spark) => searchable(spark.text)));
-
-/** Newest first by order of capture. Every word of the query must occur, in any case or accent. */
-export function findSparks(table: Table<Spark>, list: SparkList, query = ""): Spark[] {
-  const words = searchable(query).split(/\s+/).filter(Boolean);
-  const matching = (sparks: Spark[]) => {
-    const texts = searchTexts(sparks);
-    return sparks.filter((_, index) => words.every((word) => texts[index]!.includes(word)));
-  };
-  const pages = table.pages.map(sparkLists[list].onPage);
-  return joinAll(words.length ? pages.map(matching) : pages).reverse();
-}
-
-export const sparksInInbox = (data: Data, ids: readonly string[]) =>
-  [...new Set(ids)].flatMap((id) => rowById(data.sparks, id) ?? []).filter(isWaiting);
-
-const isWaiting = (spark: Spark) => spark.status === "inbox";
-
-export const backInInbox = ({ id, text, createdAt }: Spark): Spark => ({
-  id,
-  text,
-  createdAt,
+export const newSpark = (
+  words: SparkWords & { id: string },
+  order: number,
+  { now }: Moment,
+): Spark => ({
+  ...words,
+  createdAt: isoOf(now),
   status: "inbox",
   routedTo: null,
+  order,
 });
 
-export function releaseSparks(data: Data, ids: readonly string[]): Outcome<Spark[]> {
-  const sparks = sparksInInbox(data, ids).map((one) => ({ ...one, status: "released" as const }));
-  return sparks.length ? { change: { put: { sparks } }, result: sparks } : refuse("nothingToDo");
+/** Those of these sparks that are still to be sorted, waiting or set aside. */
+export const unsortedSparks = (data: Pick<Data, "sparks">, ids: Iterable<string>) =>
+  [...new Set(ids)]
+    .flatMap((id) => rowById(data.sparks, id) ?? [])
+    .filter((spark) => spark.status === "inbox");
+
+/** The spark in its place in the inbox, with no trace of where it has been. */
+export function waiting({ id, text, link, linkAt, createdAt, order, returnedAt }: Spark): Spark {
+  return { id, text, link, linkAt, createdAt, status: "inbox", routedTo: null, order, returnedAt };
 }
 
-export function rewordSpark(data: Data, id: string, text: string): Outcome {
-  const [spark] = sparksInInbox(data, [id]);
-  if (!spark || spark.text === oneLine(text)) return refuse("nothingToDo");
-  const flaw = textFlaw(text, LIMITS.spark);
+type WayOut = Pick<Spark, "status" | "routedTo" | "routedKind" | "routedName" | "done">;
+
+/** Sparks as they leave the inbox. The first of them stands highest in Sorted earlier. */
+export function sorted(data: Data, sparks: Spark[], way: WayOut, { now }: Moment): Spark[] {
+  const top = nextOrder(data.sparks) + sparks.length - 1;
+  return sparks.map((spark, index) => ({
+    ...waiting(spark),
+    ...way,
+    sortedAt: isoOf(now),
+    sortedOrder: top - index,
+  }));
+}
+
+export const putSparks = (sparks: Spark[]): Outcome<Spark[]> =>
+  sparks.length ? { change: { put: { sparks } }, result: sparks } : refuse("nothingToDo");
+
+export function releaseSparks(
+  data: Data,
+  ids: readonly string[],
+  as: "letGo" | "done",
+  moment: Moment,
+) {
+  const way: WayOut = { status: "released", routedTo: null, done: as === "done" || undefined };
+  return putSparks(sorted(data, unsortedSparks(data, ids), way, moment));
+}
+
+export function rewordSpark(data: Data, id: string, typed: string): Outcome<Spark[]> {
+  const spark = rowById(data.sparks, id);
+  if (!spark || wholeText(spark) === oneLine(typed)) return refuse("nothingToDo");
+  const flaw = sparkFlaw(typed);
   if (flaw) return refuse(flaw);
-  return accept({ put: { sparks: [{ ...spark, text: oneLine(text) }] } });
+  return putSparks([{ ...spark, link: undefined, ...toSparkWords(oneLine(typed)) }]);
 }
 
-type Whereabouts =
-  | { kind: "released" | "unfinishedPick" | "oneThing" | "gone" }
-  | { kind: "routine" | "deletedRoutine"; name: string };
+/** Sort a few has shown this spark, so the next round starts with others. */
+export function markShown(data: Data, id: string): Outcome {
+  const [spark] = unsortedSparks(data, [id]);
+  if (!spark) return refuse("nothingToDo");
+  return accept({ put: { sparks: [{ ...spark, shownOrder: nextOrder(data.sparks) }] } });
+}
 
-export function whereabouts(data: Pick<Data, "routines" | "oneThings">, spark: Spark): Whereabouts {
+type Whereabouts = {
+  kind: "released" | "done" | "unfinishedPick" | "oneThing" | "gone" | "routine" | "keeper";
+  name?: string;
+  isDeleted?: boolean;
+};
+
+/** Where a sorted spark went. */
+export function whereabouts(
+  data: Pick<Data, "routines" | "keepers" | "oneThings">,
+  spark: Spark,
+): Whereabouts {
+  const { routedTo, routedKind = "routine", routedName } = spark;
+  const pick = rowById(data.oneThings, routedTo);
+  if (spark.done || pick?.status === "done") return { kind: "done" };
   if (spark.status === "released") return { kind: "released" };
-  const routine = rowById(data.routines, spark.routedTo);
-  if (routine) return { kind: "routine", name: routine.name };
-  const pick = rowById(data.oneThings, spark.routedTo);
-  if (pick && pick.status !== "done" && !pick.closed) return { kind: "unfinishedPick" };
-  if (pick || spark.routedKind === "oneThing") return { kind: "oneThing" };
-  return spark.routedName ? { kind: "deletedRoutine", name: spark.routedName } : { kind: "gone" };
+  if (pick && !pick.closed) return { kind: "unfinishedPick" };
+  if (pick || routedKind === "oneThing") return { kind: "oneThing" };
+  const name =
+    routedKind === "keeper"
+      ? rowById(data.keepers, routedTo)?.title
+      : rowById(data.routines, routedTo)?.name;
+  if (name) return { kind: routedKind, name };
+  return routedName ? { kind: routedKind, name: routedName, isDeleted: true } : { kind: "gone" };
 }
 
 /** An unfinished pick keeps hold of its spark. */
 function settledSpark(data: Data, id: string) {
   const spark = rowById(data.sparks, id);
-  if (!spark || isWaiting(spark)) return undefined;
+  if (!spark || listOf(spark) !== "sorted") return undefined;
   return whereabouts(data, spark).kind === "unfinishedPick" ? undefined : spark;
 }
 
-export function bringBack(data: Data, id: string): Outcome<Spark> {
+/** The result is the spark as it was, and where it had gone. */
+export function bringBack(data: Data, id: string): Outcome<{ spark: Spark; from: Whereabouts }> {
   const spark = settledSpark(data, id);
   if (!spark) return refuse("nothingToDo");
-  return { change: { put: { sparks: [backInInbox(spark)] } }, result: spark };
+  return {
+    change: { put: { sparks: [waiting(spark)] } },
+    result: { spark, from: whereabouts(data, spark) },
+  };
 }
 
-export function deleteSpark(data: Data, id: string): Outcome<Spark> {
+export function deleteSpark(data: Data, id: string): Outcome<Spark[]> {
   const spark = settledSpark(data, id);
-  return spark ? { change: { remove: { sparks: [id] } }, result: spark } : refuse("nothingToDo");
+  return spark ? { change: { remove: { sparks: [id] } }, result: [spark] } : refuse("nothingToDo");
 }

@@ -65,17 +65,29 @@ export function withRows<T extends Row>(
 }
 
 /** Computes once for each immutable value: a table, a page or a record. */
-export function memoize<K extends object, V>(compute: (key: K) => V): (key: K) => V {
+export function memoize<K extends object, A extends unknown[], V>(
+  compute: (key: K, ...rest: A) => V,
+) {
   const known = new WeakMap<K, V>();
-  return (key) => {
-    if (!known.has(key)) known.set(key, compute(key));
+  return (key: K, ...rest: A) => {
+    if (!known.has(key)) known.set(key, compute(key, ...rest));
     return known.get(key) as V;
   };
 }
 
 const rowsOn = <T>(page: Page<T>) => page.filter((row): row is T => row !== null);
 
-export const joinAll = <T>(lists: readonly (readonly T[])[]): T[] => ([] as T[]).concat(...lists);
+/** The records of the page at this index, each with its slot. */
+export const slottedRows = <T>(page: Page<T>, index: number) =>
+  page.flatMap((row, at): [T, number][] => (row ? [[row, index * PAGE_ROWS + at]] : []));
+
+export const slotOf = (table: Table<unknown>, id: string) => table.slots.byId.get(id)!;
+
+/** The record that was added last. */
+export const lastRow = <T>(table: Table<T>) =>
+  table.pages.findLast((page) => page.some(Boolean))?.findLast(Boolean) ?? undefined;
+
+const joinAll = <T>(lists: readonly (readonly T[])[]): T[] => ([] as T[]).concat(...lists);
 
 export const allRows = memoize((table: Table<unknown>) => joinAll(table.pages.map(rowsOn))) as <T>(
   table: Table<T>,
@@ -84,13 +96,7 @@ export const allRows = memoize((table: Table<unknown>) => joinAll(table.pages.ma
 /** A filter that looks again only at pages that changed. */
 export function rowFilter<T>(matches: (row: T) => boolean) {
   const onPage = memoize((page: Page<T>) => rowsOn(page).filter(matches));
-  return {
-    onPage,
-    rows: memoize((table: Table<T>): readonly T[] => joinAll(table.pages.map(onPage))),
-    count: memoize((table: Table<T>) =>
-      table.pages.reduce((sum, page) => sum + onPage(page).length, 0),
-    ),
-  };
+  return { rows: memoize((table: Table<T>): readonly T[] => joinAll(table.pages.map(onPage))) };
 }
 
 type Dated = { date: string };

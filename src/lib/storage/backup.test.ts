@@ -115,7 +115,7 @@ test.each<[string, string | Uint8Array, string]>([
   ],
   ["another app's", '{"todos":[]}', "not a Daily Do Reminder backup"],
   ["a bare list", "[]", "not a Daily Do Reminder backup"],
-  ["too new", '{"schemaVersion":2}', "newer version"],
+  ["too new", '{"schemaVersion":99}', "newer version"],
   ["missing a table", fileOf({ meds: undefined }), "missing: meds"],
   [
     "missing a field",
@@ -183,7 +183,7 @@ test("deleting all data leaves no word on the disk, and no notification, undo or
   const app = await phone.open();
   app.capture.type("half a thought");
   await backupActions(app).exportBackup();
-  await app.sparks.letGo(["spark-0"]);
+  await app.sparks.release(["spark-0"], "letGo");
   const { undo } = app.toasts.state.getState()!;
   expect(phone.local.shown.size * phone.local.scheduled.size).toBeGreaterThan(0);
   await backupActions(app).deleteEverything();

@@ -5,7 +5,7 @@ import {
   dataOf,
   TABLE_NAMES,
   type Data,
-  type Moment,
+  type Context,
   type Rows,
   type TableName,
 } from "../rules/data";
@@ -14,9 +14,10 @@ import { LIMITS, SCHEMA_VERSION } from "../rules/limits";
 import * as records from "../rules/records";
 import { allRows, groupedBy, tableOf } from "../rules/table";
 import { dayAt, timeAt } from "../rules/zone";
+import { migrateData } from "./migrations";
 
 const backupSchema = v.object({
-  schemaVersion: v.literal(SCHEMA_VERSION),
+  schemaVersion: v.pipe(v.number(), v.integer(), v.minValue(1)),
   oneThings: v.array(records.oneThingSchema),
   sparks: v.array(records.sparkSchema),
   routines: v.array(records.routineSchema),
@@ -130,12 +131,12 @@ export function readBackup(bytes: Uint8Array): Backup {
 }
 
 /** What belongs to the old device stays behind: its permission, notification ids and last open. */
-export function dataFromBackup(backup: Backup, current: Data, moment: Moment): Data {
-  const { now, zone } = moment;
+export function dataFromBackup(backup: Backup, current: Data, context: Context): Data {
+  const { now, zone } = context;
   const medNames = new Map(backup.meds.map((med) => [med.id, med.name]));
   const rows: { [N in TableName]: Rows[N][] } = {
     ...backup,
-    meds: backup.meds.map((med) => ({ ...med, ...activeFrom(moment) })),
+    meds: backup.meds.map((med) => ({ ...med, ...activeFrom(context) })),
     doseLogs: backup.doseLogs.map((log) => ({
       ...log,
       notificationId: null,
@@ -144,9 +145,10 @@ export function dataFromBackup(backup: Backup, current: Data, moment: Moment): D
       medName: log.medName ?? medNames.get(log.medId),
     })),
   };
-  return dataOf((name) => tableOf<{ id: string }>(rows[name]), {
+  const data = dataOf((name) => tableOf<{ id: string }>(rows[name]), {
     ...current.settings,
     locale: backup.settings.locale,
     lastOpenedAt: isoOf(now),
   });
+  return migrateData(data, backup.schemaVersion, context);
 }

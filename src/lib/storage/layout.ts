@@ -33,7 +33,7 @@ export const liveKeys = ({ refs }: Stored) =>
 export async function readStored(disk: Disk, rootText: string): Promise<Stored> {
   const { schemaVersion, settings, tables } = JSON.parse(rootText) as Root;
   if (schemaVersion > SCHEMA_VERSION) throw new NewerDataError();
-  if (schemaVersion !== SCHEMA_VERSION || typeof settings.lastOpenedAt !== "string") {
+  if (!(schemaVersion >= 1) || typeof settings.lastOpenedAt !== "string") {
     throw new DamagedDataError();
   }
 
@@ -53,7 +53,7 @@ export async function readStored(disk: Disk, rootText: string): Promise<Stored> 
   const pageRefs = forEachTable((name) => shelves[name].flat());
   const pages = await readAll<Page<{ id: string }>>(pageRefs);
   return {
-    data: dataOf((name) => tableOfPages(pages[name]), settings),
+    data: dataOf((name) => tableOfPages(pages[name]), { ...settings, schemaVersion }),
     refs: forEachTable((name) => ({ pages: pageRefs[name], shelves: tables[name] })),
   };
 }

@@ -5,15 +5,16 @@ import { createWriter } from "../storage/disk";
 import { createCapture } from "./capture";
 import { createClock } from "./clock";
 import type { Device } from "./device";
+import { createDrafts } from "./drafts";
 import { keeperActions } from "./keeper-actions";
 import { t } from "./language";
 import { createLedger } from "./ledger";
 import { createLifecycle } from "./lifecycle";
+import { linkActions } from "./link-actions";
 import { createLocale } from "./locale";
 import { medActions } from "./med-actions";
 import { oneThingActions } from "./one-thing-actions";
 import { createReminderSync } from "./reminder-sync";
-import { createRewording } from "./rewording";
 import { routineActions } from "./routine-actions";
 import { sparkActions } from "./spark-actions";
 import { createToasts } from "./toasts";
@@ -24,28 +25,37 @@ export function createApp(device: Device) {
   const toasts = createToasts(device.feedback);
   const clock = createClock(device);
   const ledger = createLedger(device, writer, toasts, clock);
-  const locale = createLocale(device, ledger);
+  const locale = createLocale(device, ledger, clock);
   const lifecycle = createLifecycle(clock, ledger);
-  const capture = createCapture(device, writer, ledger);
-  const rewording = createRewording(ledger, toasts);
+  const drafts = createDrafts(device.disk, writer, ledger, toasts);
+  const capture = createCapture(device, drafts, ledger);
   const reminders = createReminderSync(device, ledger, clock, locale);
   /** The route of a tapped notification, until the router takes it. */
   const tappedLink = createStore<string | null>(() => null);
-  let soleWriter: Promise<void> | undefined;
+  let turn: Promise<void> | undefined;
   let hasBeenInFront = false;
+
+  /** Words that came with a link belong in the field of the copy that is running. */
+  async function standBy() {
+    ledger.state.setState({ phase: "inAnotherTab" });
+    const text = capture.takeBack();
+    if (!text) return;
+    await device.otherCopies.handOver(text);
+    capture.type("");
+    toasts.show({ title: t("recovery.handedOver"), detail: text });
+  }
 
   const load = () =>
     ledger.load(async () => {
-      await (soleWriter ??= device.becomeSoleWriter(() =>
-        ledger.state.setState({ phase: "inAnotherTab" }),
-      ));
-      await capture.load();
+      await (turn ??= device.otherCopies.waitForTurn(standBy, capture.offer));
+      await drafts.load();
     });
 
   function open(link: string | undefined) {
     // A tap can come before the app is in front, and a repeat's link is read by the clock.
     clock.refresh();
-    if (link) tappedLink.setState(link);
+    // The notice that asks to open the app has done its job, and must not close an editor.
+    if (link && link !== "/") tappedLink.setState(link);
   }
 
   device.reminders.listen({
@@ -54,7 +64,7 @@ export function createApp(device: Device) {
       await load();
       // Unreadable data must not read as "no meds", so the alarms stay as they are.
       if (ledger.state.getState().phase !== "ready") return;
-      await lifecycle.wake();
+      await lifecycle.catchUp();
       await reminders.sync();
     },
   });
@@ -65,15 +75,17 @@ export function createApp(device: Device) {
     device,
     ledger,
     toasts,
+    drafts,
     capture,
+    catchUp: lifecycle.catchUp,
     clock,
     locale,
     reminders,
     tappedLink,
     loaded,
     load,
-    sparks: sparkActions(ledger, toasts),
-    rewording,
+    sparks: sparkActions({ ledger, drafts, toasts, locale, reminders }),
+    links: linkActions(device, toasts),
     oneThing: oneThingActions(ledger),
     routines: routineActions(ledger),
     meds: medActions(ledger, reminders),
@@ -100,8 +112,7 @@ export function createApp(device: Device) {
 
     leaveFront() {
       lifecycle.leaveFront();
-      rewording.keep();
-      void capture.keepIfUnwritten();
+      void drafts.retry();
     },
   };
 }

@@ -16,7 +16,16 @@ import { app } from "./running";
 export type { Backup };
 
 /** Apart from the other actions, so that starting the app does not load the record schemas. */
-export function backupActions({ device, ledger, toasts, capture, reminders, load }: App = app) {
+export function backupActions({
+  device,
+  ledger,
+  toasts,
+  drafts,
+  capture,
+  reminders,
+  load,
+  catchUp,
+}: App = app) {
   async function saveFile(name: string, contents: (now: number) => string | Promise<string>) {
     try {
       const { now, today } = ledger.context();
@@ -62,7 +71,8 @@ export function backupActions({ device, ledger, toasts, capture, reminders, load
       if (!(await ledger.replace((current, context) => dataFromBackup(backup, current, context))))
         return;
       // From the recovery screen, the draft may not have been read yet.
-      await capture.load().then(capture.resume, capture.clear);
+      await drafts.load().then(capture.resume, drafts.clear);
+      await catchUp();
       toasts.show({ title: t("backup.imported") });
       const reminds =
         backup.meds.some((med) => med.active) || backup.keepers.some((one) => one.reminderTime);
@@ -72,7 +82,7 @@ export function backupActions({ device, ledger, toasts, capture, reminders, load
     async deleteEverything() {
       if (!(await ledger.replace((_, { now }) => emptyData(now)))) return;
       const steps = await Promise.allSettled([
-        capture.clear(),
+        drafts.clear(),
         device.reminders.cancelAll(),
         device.files.clearCopies(),
       ]);

@@ -7,7 +7,7 @@ import { createApp, type App } from "./app";
 
 withFakeClock();
 
-const fieldOf = (app: App) => app.capture.draft.getState().text;
+const fieldOf = (app: App) => app.capture.text();
 const wait = (ms: number) => new Promise<void>((resolve) => setTimeout(resolve, ms));
 
 test("50 sparks entered with no pause on a slow disk are 50 sparks, in order", async () => {
@@ -19,7 +19,7 @@ test("50 sparks entered with no pause on a slow disk are 50 sparks, in order", a
   phone.disk.delay = () => undefined;
   expect(inboxOf(await phone.start())).toEqual(numbered("spark", 50).reverse());
   expect(phone.haptics).toHaveLength(50);
-  expect(phone.announcements.at(-1)).toBe("Saved. 50 sparks waiting");
+  expect(phone.announcements.at(-1)).toBe("Saved: spark 50. 50 sparks waiting");
 });
 
 test("a capture made before a slow first read joins the stored sparks and the stored draft", async () => {
@@ -71,9 +71,7 @@ describe.each<Platform>(["android", "ios", "web"])(
           writes = phone.disk.writes + Number(phone.disk.isKilled);
           phone.disk.reset();
           const restarted = await phone.start();
-          expect([...inboxOf(restarted).reverse(), fieldOf(restarted)].join("\n").trim()).toBe(
-            words,
-          );
+          expect([...inboxOf(restarted), fieldOf(restarted)].join("\n").trim()).toBe(words);
         }
       }
     }
@@ -117,4 +115,13 @@ test("a damaged draft comes back as text", async () => {
   const phone = new Phone();
   phone.disk.values.set(DRAFT_KEY, '{"text":"renew libr');
   expect(fieldOf(await phone.start())).toContain("renew libr");
+});
+
+test("a version 1 draft opens with its text, and its unfinished submission is saved", async () => {
+  const phone = new Phone();
+  const submitted = [{ text: "milk", sparks: [{ id: "milk", text: "milk" }] }];
+  phone.disk.values.set(DRAFT_KEY, JSON.stringify({ text: "renew libr", submitted }));
+  await phone.start();
+  const app = await phone.start();
+  expect([inboxOf(app), fieldOf(app)]).toEqual([["milk"], "renew libr"]);
 });

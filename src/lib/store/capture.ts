@@ -1,87 +1,69 @@
 import { createStore } from "zustand/vanilla";
 
 import { captureSparks, readCapture } from "../rules/capture";
-import { sparkLists } from "../rules/sparks";
+import { countSparks } from "../rules/spark-lists";
 import { rowById } from "../rules/table";
 import { stacked } from "../rules/text";
-import type { Writer } from "../storage/disk";
-import { createDraftWriter, readDraft, type Draft, type Submission } from "../storage/draft";
+import type { Submission } from "../storage/drafts";
 import type { Device } from "./device";
+import type { DraftStore } from "./drafts";
 import { t } from "./language";
 import type { Ledger } from "./ledger";
 
+const SHOWN_AS_SAVED_MS = 5000;
+
 /** The capture field. Its words are always in the draft, in a spark, or on record between the two. */
-export function createCapture(device: Device, writer: Writer, ledger: Ledger) {
-  const draft = createStore<Draft>(() => ({ text: "", submitted: [] }));
-  /** Set when something outside the app asks for the field. Home takes it. */
-  const wantsFocus = createStore(() => false);
-  const write = createDraftWriter(device.disk, writer, draft.getState);
-  let isRead = false;
-  let isUnwritten = false;
+export function createCapture(device: Device, drafts: DraftStore, ledger: Ledger) {
+  const state = createStore(() => ({
+    /** Set when something outside the app asks for the field, until the field has focus. */
+    wantsFocus: false,
+    justSaved: "",
+  }));
   let draining: Promise<void> | null = null;
+  let timer: ReturnType<typeof setTimeout> | undefined;
 
-  /** A failed draft write loses nothing while the app lives, and is tried again after each save. */
-  async function keep() {
-    isUnwritten = true;
-    // A stored draft must be read, and joined, before anything replaces it.
-    if (!isRead) return;
-    isUnwritten = false;
-    await write().catch(() => (isUnwritten = true));
-  }
+  const text = () => drafts.state.getState().fields.capture ?? "";
+  const submitted = () => drafts.state.getState().submitted;
+  const waiting = () => submitted().filter((one) => !one.undoing);
 
-  const keepIfUnwritten = () => (isUnwritten ? keep() : undefined);
-  ledger.state.subscribe(keepIfUnwritten);
-
-  function update(next: (draft: Draft) => Partial<Draft>) {
-    draft.setState(next);
-    void keep();
-  }
+  /** One write moves words between the field and the record, so a kill finds them in just one. */
+  const move = (capture: string, onRecord: Submission[]) =>
+    drafts.update(({ fields }) => ({ fields: { ...fields, capture }, submitted: onRecord }));
 
   /** Takes submissions off the record, and with `backToField` returns their words to it. */
   const settle = (done: Submission[], backToField: boolean) =>
-    update(({ text, submitted }) => ({
-      submitted: submitted.filter((one) => !done.includes(one)),
-      text: backToField ? stacked(...done.map((one) => one.text), text) : text,
-    }));
+    move(
+      backToField ? stacked(...done.map((one) => one.text), text()) : text(),
+      submitted().filter((one) => !done.includes(one)),
+    );
 
-  async function load() {
-    if (isRead) return;
-    const stored = await readDraft(device.disk);
-    draft.setState(({ text, submitted }) => ({
-      text: stacked(stored.text, text),
-      submitted: [...stored.submitted, ...submitted],
-    }));
-    isRead = true;
-    void keepIfUnwritten();
+  function confirm(justSaved: string) {
+    state.setState({ justSaved });
+    clearTimeout(timer);
+    timer = setTimeout(() => state.setState({ justSaved: "" }), SHOWN_AS_SAVED_MS);
+    const count = countSparks(ledger.data().sparks, "inbox");
+    device.feedback.announce(t("capture.saved", { text: justSaved, count }));
   }
 
   async function save(submission: Submission) {
     const { sparks } = submission;
     const returning = { ...submission, undoing: true };
-    const result = await ledger.act((data, context) => captureSparks(data, sparks, context), {
-      undoable:
-        sparks.length > 1
-          ? () => ({ title: t("capture.savedMany", { count: sparks.length }) })
-          : undefined,
-      undoHooks: {
-        before() {
-          draft.setState(({ submitted }) => ({ submitted: [...submitted, returning] }));
-          return write();
-        },
-        after: (undone) => settle([returning], undone),
+    const undo = {
+      toast: () => ({ title: t("capture.savedMany", { count: sparks.length }) }),
+      before() {
+        move(text(), [...submitted(), returning]);
+        return drafts.flush();
       },
+      after: (undone: boolean) => settle([returning], undone),
+    };
+    const outcome = await ledger.act((data, context) => captureSparks(data, sparks, context), {
+      undo: sparks.length > 1 ? undo : undefined,
     });
     // Those waiting behind it return too, so that the words keep their order.
-    if (!result.saved && result.why === "saveFailed") return settle(waiting(), true);
+    if (!outcome.saved && outcome.why === "saveFailed") return settle(waiting(), true);
     settle([submission], false);
-    if (result.saved && sparks.length === 1) {
-      device.feedback.announce(
-        t("capture.saved", { count: sparkLists.inbox.count(ledger.data().sparks) }),
-      );
-    }
+    if (outcome.saved && sparks.length === 1) confirm(sparks[0]!.text);
   }
-
-  const waiting = () => draft.getState().submitted.filter((one) => !one.undoing);
 
   async function saveAll() {
     await ledger.ready;
@@ -94,43 +76,44 @@ export function createCapture(device: Device, writer: Writer, ledger: Ledger) {
   /** Finishes what a kill interrupted. */
   async function resume() {
     await ledger.ready;
-    for (const one of draft.getState().submitted.filter(({ undoing }) => undoing)) {
+    for (const one of submitted().filter(({ undoing }) => undoing)) {
       settle([one], !rowById(ledger.data().sparks, one.sparks[0]?.id));
     }
     await drain();
   }
 
+  const type = (typed: string) => drafts.keep("capture", typed);
+
+  function sparksFrom(typed: string, as?: "split" | "one") {
+    const reading = readCapture(typed);
+    if (!("sparks" in reading)) return undefined;
+    if (as === "one") return reading.asOne && [reading.asOne];
+    return reading.kind === "fits" || as === "split" ? reading.sparks : undefined;
+  }
+
   /** Clears the field at once. Text that cannot be saved as it is stays there. */
-  function submit(text: string, { split = false } = {}) {
-    const reading = readCapture(text);
-    if (reading.kind !== "fits" && !(split && reading.kind === "tooLong")) {
-      if (reading.kind !== "blank") update(() => ({ text }));
+  function submit(typed: string, as?: "split" | "one") {
+    const sparks = sparksFrom(typed, as)?.map((words) => ({ id: device.newId(), ...words }));
+    if (!sparks) {
+      if (typed) type(typed);
       return false;
     }
-    const sparks = reading.sparks.map((line) => ({ id: device.newId(), text: line }));
-    update(({ submitted }) => ({ text: "", submitted: [...submitted, { text, sparks }] }));
+    move("", [...submitted(), { text: typed, sparks }]);
     void drain();
     return true;
   }
 
-  return {
-    draft,
-    wantsFocus,
-    load,
-    resume,
-    submit,
-    keepIfUnwritten,
-    type: (text: string) => update(() => ({ text })),
-    /** Text from outside the app waits in the field for the user's Enter. */
-    offer(text: string) {
-      update((current) => ({ text: stacked(current.text, text) }));
-      wantsFocus.setState(true);
-    },
-    /** Also gives up on a stored draft that could not be read. */
-    clear() {
-      isRead = true;
-      draft.setState({ text: "", submitted: [] });
-      return keep();
-    },
-  };
+  /** Text from outside the app waits in the field for the user's Enter. */
+  function offer(outside: string) {
+    type(stacked(text(), outside));
+    state.setState({ wantsFocus: true });
+  }
+
+  /** Returns to the field whatever still waits to be saved, and gives all that it then holds. */
+  function takeBack() {
+    settle(waiting(), true);
+    return text();
+  }
+
+  return { state, text, type, submit, offer, resume, takeBack };
 }

@@ -7,6 +7,7 @@ import { t } from "./language";
 import type { ReminderStatus } from "./reminder-sync";
 import { app } from "./running";
 import type { Toast } from "./toasts";
+import { whenWords } from "./when-words";
 
 // All that screens see of the store: actions and selectors.
 
@@ -39,6 +40,7 @@ export const useDay = () =>
 export const TranslateContext = createContext(t);
 export const useT = () => useContext(TranslateContext);
 export const useFormats = () => useStore(app.locale.formats);
+export const useWhenWords = () => whenWords(useFormats(), useDay().today);
 
 export const useToast = <T>(select: (toast: Toast | null) => T) =>
   useStore(app.toasts.state, select);
@@ -47,8 +49,13 @@ export const useReminderStatus = <T>(select: (status: ReminderStatus) => T) =>
   useStore(app.reminders.status, select);
 
 export const useTappedLink = () => useStore(app.tappedLink);
-export const useCaptureText = () => useStore(app.capture.draft, ({ text }) => text);
-export const captureText = () => app.capture.draft.getState().text;
-export const useCaptureWantsFocus = () => useStore(app.capture.wantsFocus);
-export const useRewording = (id: string) =>
-  useStore(app.rewording.state, (edit) => (edit?.id === id ? edit.text : null));
+export const useCapture = <K extends "wantsFocus" | "justSaved">(key: K) =>
+  useStore(app.capture.state, (state) => state[key]);
+
+/** What is typed and unsaved in a place. Each place keeps one type of draft. */
+export const useDraft = <T>(place: string) =>
+  useStore(app.drafts.state, ({ fields }) => fields[place] as T | undefined);
+export const useHasDraft = (place: string) =>
+  useStore(app.drafts.state, ({ fields }) => place in fields);
+export const draftIn = <T>(place: string) =>
+  app.drafts.state.getState().fields[place] as T | undefined;

@@ -67,6 +67,10 @@ export function formatsFor({ tag, uses24Hours }: LocaleChoice) {
   const hourCycle = uses24Hours === null ? undefined : uses24Hours ? "h23" : "h12";
   const clock = formatter({ hour: "numeric", minute: "2-digit", hourCycle });
   const weekdays = { short: formatter({ weekday: "short" }), long: formatter({ weekday: "long" }) };
+  const months = {
+    near: formatter({ month: "long" }),
+    far: formatter({ month: "long", year: "numeric" }),
+  };
   return {
     tag,
     uses24Hours,
@@ -74,6 +78,9 @@ export function formatsFor({ tag, uses24Hours }: LocaleChoice) {
     longDay: formatter({ weekday: "long", month: "long", day: "numeric" }),
     shortDay: formatter({ weekday: "short", month: "short", day: "numeric" }),
     date: formatter({ year: "numeric", month: "short", day: "numeric" }),
+    /** `month` is `YYYY-MM`. It has its year unless that is today's. */
+    month: (month: string, today: string) =>
+      months[month.slice(0, 4) === today.slice(0, 4) ? "near" : "far"](`${month}-01`),
     weekday: (index: number, width: "short" | "long") =>
       weekdays[width](`2000-01-0${A_SUNDAY + index}`),
   };

@@ -2,41 +2,34 @@ import { createStore } from "zustand/vanilla";
 
 import {
   applyChange,
-  combine,
   emptyData,
   inverseOf,
-  type Change,
   type Context,
   type Data,
   type Refusal,
   type Rule,
 } from "../rules/data";
+import { followSources } from "../rules/follow-sources";
 import { createDatabase } from "../storage/database";
 import { createQueue, type Writer } from "../storage/disk";
 import { NewerDataError } from "../storage/layout";
+import { migrateData } from "../storage/migrations";
 import type { Clock } from "./clock";
 import type { Device } from "./device";
 import { t } from "./language";
 import type { Toast, Toasts } from "./toasts";
+import { createUndo, type UndoOptions } from "./undo";
 
 type Phase = "loading" | "ready" | "inAnotherTab" | "unreadable" | "newer";
 export type SaveResult<T = unknown> =
   { saved: true; result: T } | { saved: false; why: Refusal | "saveFailed" };
 
-type UndoHooks = { before(): Promise<void>; after(undone: boolean): void };
-
 type ActOptions<T> = {
-  /** Shown with Undo. `total` is the tally of the changes gathered so far. */
-  undoable?: (result: T, total: number) => Toast;
-  /** Changes with a tally gather under one toast and one Undo. */
-  tally?: (result: T) => number;
-  undoHooks?: UndoHooks;
+  undo?: UndoOptions<T>;
   /** Said beneath "Couldn't save, try again". */
   failure?: string;
   haptic?: "light" | "warm";
 };
-
-type UndoSlot = { inverse: Change; total: number; undo: () => Promise<unknown> };
 
 /** The one path for every write: run a rule on the latest data, save its change, then publish it. */
 export function createLedger(device: Device, writer: Writer, toasts: Toasts, clock: Clock) {
@@ -46,25 +39,27 @@ export function createLedger(device: Device, writer: Writer, toasts: Toasts, clo
   const ready = new Promise<void>((resolve) =>
     state.subscribe(({ phase }) => phase === "ready" && resolve()),
   );
-  let slot: UndoSlot | null = null;
 
   const data = () => state.getState().data;
   const context = (): Context => ({ ...clock.now(), newId: device.newId });
 
-  /** `prepare` must succeed too before anything is written. */
+  /** `prepare` must succeed too before anything is written. The next save writes any upgrade. */
   const load = (prepare: () => Promise<void>) =>
     queue(async () => {
       if (state.getState().phase === "ready") return;
       try {
         await prepare();
-        state.setState({ phase: "ready", data: await database.load(data()) });
+        const stored = await database.load(data());
+        const upgraded = migrateData(stored, stored.settings.schemaVersion, context());
+        state.setState({ phase: "ready", data: upgraded });
       } catch (error) {
         device.crashes.report("load", error);
         state.setState({ phase: error instanceof NewerDataError ? "newer" : "unreadable" });
       }
     });
 
-  async function save(next: () => Data | Promise<Data>) {
+  /** With no `failure` for its toast, a failed save is only reported. */
+  async function save(next: () => Data | Promise<Data>, failure?: Partial<Toast>) {
     try {
       const saved = await next();
       await database.save(saved);
@@ -72,78 +67,53 @@ export function createLedger(device: Device, writer: Writer, toasts: Toasts, clo
       return true;
     } catch (error) {
       device.crashes.report("save", error);
+      if (failure) toasts.show({ title: t("toast.notSaved"), isError: true, ...failure });
       return false;
     }
   }
 
-  const run = <T>(rule: Rule<T>, then?: (result: T, inverse: Change) => void) =>
+  const undo = createUndo({
+    device,
+    toasts,
+    queue,
+    save: (change, failure) => save(async () => applyChange(data(), await change()), failure),
+  });
+
+  const run = <T>(rule: Rule<T>, byUser?: ActOptions<T>) =>
     ready.then(() =>
       queue(async (): Promise<SaveResult<T>> => {
         const before = data();
-        const outcome = rule(before, context());
+        const outcome = followSources(rule)(before, context());
         if ("refused" in outcome) return { saved: false, why: outcome.refused };
-        if (!(await save(() => applyChange(before, outcome.change))))
+        const { change, result } = outcome;
+        if (!(await save(() => applyChange(before, change), byUser && { detail: byUser.failure })))
           return { saved: false, why: "saveFailed" };
-        then?.(outcome.result, inverseOf(before, outcome.change));
-        return { saved: true, result: outcome.result };
+        if (byUser) {
+          device.feedback.haptic(byUser.haptic ?? "light");
+          if (byUser.undo) undo.offer(inverseOf(before, change), result, byUser.undo);
+          else undo.end();
+        }
+        return { saved: true, result };
       }),
     );
 
-  const sayNotSaved = (more?: Partial<Toast>) =>
-    toasts.show({ title: t("toast.notSaved"), isError: true, ...more });
-
-  function endUndo(haptic: "light" | "warm" = "light") {
-    slot = null;
-    toasts.hide();
-    device.feedback.haptic(haptic);
-  }
-
-  function openSlot(hooks: UndoHooks | undefined): UndoSlot {
-    const undo = () =>
-      queue(async () => {
-        if (slot !== mine) return;
-        const undone = await save(async () => {
-          await hooks?.before();
-          return applyChange(data(), mine.inverse);
-        });
-        hooks?.after(undone);
-        if (!undone) return sayNotSaved({ undo });
-        endUndo();
-        device.feedback.announce(t("toast.undone"));
-      });
-    const mine: UndoSlot = { inverse: {}, total: 0, undo };
-    return mine;
-  }
-
   /** A change that the user made. It ends the last Undo, and is felt or said to have failed. */
-  async function act<T>(rule: Rule<T>, options: ActOptions<T> = {}): Promise<SaveResult<T>> {
-    const { undoable, tally } = options;
-    const outcome = await run(rule, (result, inverse) => {
-      if (!undoable) return endUndo(options.haptic);
-      device.feedback.haptic("light");
-      const gathers = tally && slot?.total && toasts.state.getState()?.undo === slot.undo;
-      if (!slot || !gathers) slot = openSlot(options.undoHooks);
-      slot.inverse = combine(inverse, slot.inverse);
-      slot.total += tally?.(result) ?? 0;
-      toasts.show({ ...undoable(result, slot.total), undo: slot.undo });
-    });
-    if (!outcome.saved && outcome.why === "saveFailed") sayNotSaved({ detail: options.failure });
-    return outcome;
-  }
-
-  /** Replaces every record in one change. It also serves when loading has failed. */
-  const replace = (make: (current: Data, context: Context) => Data) =>
-    queue(async () => {
-      const saved = await save(() => make(data(), context()));
-      if (saved) endUndo();
-      else sayNotSaved({ detail: t("toast.unchanged") });
-      return saved;
-    });
+  const act = <T>(rule: Rule<T>, options: ActOptions<T> = {}) => run(rule, options);
 
   /** The app's own bookkeeping: no haptic, no toast, and Undo stays. */
   const commit = <T>(rule: Rule<T>) => run(rule);
 
-  return { state, ready, data, context, load, act, commit, replace };
+  /** Replaces every record in one change. It also serves when loading has failed. */
+  const replace = (make: (current: Data, context: Context) => Data) =>
+    queue(async () => {
+      const saved = await save(() => make(data(), context()), { detail: t("toast.unchanged") });
+      if (!saved) return false;
+      device.feedback.haptic("light");
+      undo.end();
+      return true;
+    });
+
+  return { state, ready, data, context, load, act, commit, replace, endUndo: undo.end };
 }
 
 export type Ledger = ReturnType<typeof createLedger>;

@@ -1,5 +1,7 @@
 import { recordOpen } from "../rules/days-away";
 import { catchUpDoses } from "../rules/dose-marks";
+import { returnDueSparks } from "../rules/later";
+import { returnStrandedWords } from "../rules/one-thing";
 import type { Clock } from "./clock";
 import type { Ledger } from "./ledger";
 
@@ -7,7 +9,13 @@ import type { Ledger } from "./ledger";
 export function createLifecycle(clock: Clock, ledger: Ledger) {
   let isInFront = false;
 
-  const catchUp = () => ledger.commit(catchUpDoses);
+  /** Sparks come back only while the user is there, so each is at the top when it is first seen. */
+  const catchUp = () =>
+    Promise.all([
+      isInFront && ledger.commit(returnDueSparks),
+      isInFront && ledger.commit(returnStrandedWords),
+      ledger.commit(catchUpDoses),
+    ]);
 
   clock.minute.subscribe(({ today }, before) => {
     if (!isInFront) return;
@@ -16,8 +24,8 @@ export function createLifecycle(clock: Clock, ledger: Ledger) {
   });
 
   return {
-    /** Work in the background is not an open. */
-    wake() {
+    /** This is not an open: it also runs in the background. */
+    catchUp() {
       clock.refresh();
       return catchUp();
     },
@@ -25,7 +33,7 @@ export function createLifecycle(clock: Clock, ledger: Ledger) {
     enterFront() {
       clock.start();
       isInFront = true;
-      return Promise.all([ledger.commit(recordOpen), catchUp()]);
+      return Promise.all([catchUp(), ledger.commit(recordOpen)]);
     },
 
     leaveFront() {

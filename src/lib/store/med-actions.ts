@@ -10,7 +10,7 @@ import type { ReminderSync } from "./reminder-sync";
 export function medActions({ act }: Ledger, reminders: ReminderSync) {
   const onDose = (rule: Rule, done: Mark | "pending" | "snoozed") =>
     act(rule, {
-      undoable: () => ({ title: t(`dose.done.${done}`) }),
+      undo: { toast: () => ({ title: t(`dose.done.${done}`) }) },
       failure: t("dose.notRecorded"),
     });
   return {
@@ -19,7 +19,10 @@ export function medActions({ act }: Ledger, reminders: ReminderSync) {
         act((data, context) => saveMed(data, id, form, context)),
         form.active,
       ),
-    remove: (id: string) => act((data) => deleteMed(data, id)),
+    remove: (id: string) =>
+      act((data) => deleteMed(data, id), {
+        undo: { toast: ({ name }) => ({ title: t("meds.deleted"), detail: name }) },
+      }),
     mark: (dose: DoseName, mark: Mark) =>
       onDose((data, context) => markDose(data, dose, mark, context), mark),
     correct: (dose: DoseName, to: Mark | "pending") =>

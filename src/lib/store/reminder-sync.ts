@@ -1,8 +1,10 @@
 import { createStore } from "zustand/vanilla";
+import { shallow } from "zustand/vanilla/shallow";
 
 import type { Access, NoticeOptions } from "../device/reminders";
 import { HOUR } from "../rules/calendar";
-import { accept, refuse } from "../rules/data";
+import { accept, refuse, type Data } from "../rules/data";
+import { withReminder } from "../rules/later";
 import { planReminders, type Alert } from "../rules/reminder-plan";
 import type { Clock } from "./clock";
 import type { Device } from "./device";
@@ -15,6 +17,13 @@ export type ReminderStatus = { access: Access | null; shortOfAWeek: boolean; fai
 
 /** An inexact alarm may come this late, and is left to come. */
 const LATE_ALARM_MS = HOUR;
+
+const remindedOf = ({ meds, doseLogs, keepers, sparks }: Data) => [
+  meds,
+  doseLogs,
+  keepers,
+  ...withReminder.rows(sparks),
+];
 
 /** Brings the system's notifications in line with the plan, touching only what differs. */
 export function createReminderSync(
@@ -35,7 +44,9 @@ export function createReminderSync(
   /** One reminder that fails must not stop the others. */
   async function applyPlan(access: Access, failures: unknown[]) {
     const attempt = <T>(step: Promise<T>) => step.catch((error) => void failures.push(error));
-    await attempt(reminders.nameChannels({ meds: t("tabs.meds"), keepers: t("tabs.keepers") }));
+    await attempt(
+      reminders.nameChannels({ meds: t("tabs.meds"), keepers: t("notice.keepersChannel") }),
+    );
     const [pending, showing] = await Promise.all([reminders.pending(), reminders.showing()]);
     // What changed until here is in this plan, and needs no run of its own.
     isStale = false;
@@ -125,8 +136,7 @@ export function createReminderSync(
   }
 
   ledger.state.subscribe(({ data }, { data: before }) => {
-    const { meds, doseLogs, keepers } = before;
-    if (data.meds !== meds || data.doseLogs !== doseLogs || data.keepers !== keepers) void sync();
+    if (!shallow(remindedOf(data), remindedOf(before))) void sync();
   });
   locale.formats.subscribe(() => void sync());
   clock.minute.subscribe(({ today, zone }, before) => {

@@ -39,6 +39,10 @@ export const reminderWords = memoize((formats: Formats) => {
         const link = `/keepers/${encodeURIComponent(alert.keeper.id)}`;
         return { channel: "keepers", title: alert.keeper.title, body: keeperBody, link };
       }
+      case "spark": {
+        const link = `/sparks?open=${encodeURIComponent(alert.spark.id)}`;
+        return { channel: "keepers", title: alert.spark.text, body: t("notice.spark"), link };
+      }
       case "openApp":
         return {
           channel: "meds",

@@ -2,10 +2,11 @@ import { createApp, type App } from "./app";
 import type { Device } from "./device";
 
 /** What a screen may do. The ledger and the device stay inside the store. */
-const actionsOf = ({ device, capture, toasts, reminders, ...app }: App) => ({
-  capture: { type: capture.type, submit: capture.submit, offer: capture.offer },
+const actionsOf = ({ device, drafts, capture, toasts, reminders, ...app }: App) => ({
+  capture: { text: capture.text, type: capture.type, submit: capture.submit, offer: capture.offer },
   sparks: app.sparks,
-  rewording: app.rewording,
+  links: app.links,
+  drafts: { keep: drafts.keep, discard: drafts.discard, sayIfKept: drafts.sayIfKept },
   oneThing: app.oneThing,
   routines: app.routines,
   meds: app.meds,
@@ -20,13 +21,14 @@ const actionsOf = ({ device, capture, toasts, reminders, ...app }: App) => ({
   shell: {
     enterFront: app.enterFront,
     leaveFront: app.leaveFront,
-    tookFocus: () => capture.wantsFocus.setState(false),
+    tookFocus: () => capture.state.setState({ wantsFocus: false }),
     tookLink: () => app.tappedLink.setState(null),
     setScreen: device.crashes.setScreen,
     reportCrash: (error: unknown) => device.crashes.report("render", error),
     watchConnection: device.watchConnection,
     requestAd: device.ads.request,
   },
+  endUndo: app.ledger.endUndo,
   announce: device.feedback.announce,
   newId: device.newId,
 });

@@ -1,11 +1,13 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
+import { setStringAsync } from "expo-clipboard";
 import { randomUUID } from "expo-crypto";
+import { Linking } from "react-native";
 
 import { placeholderAds } from "../device/ads";
 import { watchConnection } from "../device/connection";
 import { systemFeedback } from "../device/feedback";
+import { otherCopies } from "../device/other-copies";
 import { systemRegion } from "../device/region";
-import { becomeSoleWriter } from "../device/sole-writer";
 import { createSystemCrashReports } from "../device/system-crash-reports";
 import { systemFiles } from "../device/system-files";
 import { createSystemReminders } from "../device/system-reminders";
@@ -21,6 +23,8 @@ export const systemDevice = (): Device => ({
   now: () => Date.now(),
   region: systemRegion,
   newId: randomUUID,
-  becomeSoleWriter,
+  otherCopies,
+  copyText: (text) => setStringAsync(text),
+  openUrl: (url) => Linking.openURL(url),
   watchConnection,
 });

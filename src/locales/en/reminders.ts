@@ -18,6 +18,7 @@ export const reminders = {
     paused: "Paused",
     delete: "Delete med",
     deleteBody: "Its reminders stop. Its past doses stay in your backups.",
+    deleted: "Med deleted",
   },
   dose: {
     title: "Dose",
@@ -77,6 +78,7 @@ export const reminders = {
     noHistory: "Each time you tap Done, the day is kept here.",
     delete: "Delete keeper",
     deleteBody: "Its reminder and its past completions go with it.",
+    deleted: "Keeper deleted",
   },
   notice: {
     dose: "Your {time} dose",
@@ -85,6 +87,8 @@ export const reminders = {
     keeper: "Due today",
     openAppTitle: "Open the app to keep reminders coming",
     openApp: "Something is due now, and later reminders aren't set yet.",
+    spark: "You asked to be reminded",
+    keepersChannel: "Keepers and sparks",
   },
   access: {
     checking: "Checking…",

@@ -74,5 +74,6 @@ export const settings = {
     saveRaw: "Save raw data",
     saveRawHint: "A file of everything stored, for repair",
     startOver: "Start over",
+    handedOver: "Your words are waiting in that tab",
   },
 };

@@ -1,16 +1,25 @@
 export const today = {
-  home: { title: "Today", welcome: "Welcome back. Pick one thing.", meds: "Meds due now" },
+  home: {
+    title: "Today",
+    welcome: "Welcome back. Pick one thing.",
+    meds: "Meds due now",
+    leftOff: "Where you left off",
+    nextStep: "Next: {step}",
+    allTicked: "Every step is ticked",
+    whatFor: "Catch a passing thought below.",
+    noReset: "Nothing here resets while you're away.",
+  },
   oneThing: {
     pick: "Pick one thing",
     pickHint: "Something small is fine. Starting is what counts.",
     pickerTitle: "One thing for today",
     freeText: "Write your own",
-    freeTextHint: "Something small is fine",
+    freeTextHint: "Something small, or search",
     from: { routine: "Routines", keeper: "Keepers that are due", spark: "Sparks" },
     stage: {
       picked: "Today's one thing",
       started: "Started. That was the hard part.",
-      done: "Done for today",
+      done: "Done for today. That's plenty.",
     },
     start: "Start",
     change: "Change",
@@ -22,6 +31,8 @@ export const today = {
     picked: "Picked for today",
     finished: "Marked as done",
     cleared: "Cleared",
+    inInbox: "It's waiting in your sparks",
+    declined: "Left for another time",
   },
   routines: {
     empty: "Group a few steps into one flow.",
@@ -42,5 +53,6 @@ export const today = {
     startedFresh: "Ticks cleared",
     delete: "Delete routine",
     deleteBody: "Its steps and progress go with it. Sparks you added to it stay in Sorted earlier.",
+    deleted: "Routine deleted",
   },
 };

@@ -19,6 +19,7 @@ export const reminders = {
     delete: "Eliminar medicina",
     deleteBody:
       "Sus recordatorios se detienen. Sus dosis pasadas siguen en tus copias de seguridad.",
+    deleted: "Medicina eliminada",
   },
   dose: {
     title: "Dosis",
@@ -78,6 +79,7 @@ export const reminders = {
     noHistory: "Cada vez que tocas Hecho, el día se guarda aquí.",
     delete: "Eliminar tarea",
     deleteBody: "Se eliminan su recordatorio y sus veces anteriores.",
+    deleted: "Periódica eliminada",
   },
   notice: {
     dose: "Tu dosis ({time})",
@@ -86,6 +88,8 @@ export const reminders = {
     keeper: "Toca hoy",
     openAppTitle: "Abre la app para seguir recibiendo avisos",
     openApp: "Ahora toca algo, y los siguientes recordatorios aún no están programados.",
+    spark: "Pediste que te lo recordara",
+    keepersChannel: "Periódicas y chispas",
   },
   access: {
     checking: "Comprobando…",

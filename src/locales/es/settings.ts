@@ -75,5 +75,6 @@ export const settings = {
     saveRaw: "Guardar datos en bruto",
     saveRawHint: "Un archivo con todo lo guardado, para repararlo",
     startOver: "Empezar de cero",
+    handedOver: "Tus palabras te esperan en esa pestaña",
   },
 };

@@ -1,16 +1,25 @@
 export const today = {
-  home: { title: "Hoy", welcome: "Qué bien verte. Elige una cosa.", meds: "Medicinas para ahora" },
+  home: {
+    title: "Hoy",
+    welcome: "Qué bien verte. Elige una cosa.",
+    meds: "Medicinas para ahora",
+    leftOff: "Donde lo dejaste",
+    nextStep: "Sigue: {step}",
+    allTicked: "Todos los pasos están marcados",
+    whatFor: "Anota abajo esa idea que te ronda.",
+    noReset: "Aquí nada se reinicia mientras no estás.",
+  },
   oneThing: {
     pick: "Elige una cosa",
     pickHint: "Basta con algo pequeño. Lo que cuenta es empezar.",
     pickerTitle: "Una cosa para hoy",
     freeText: "Escribe la tuya",
-    freeTextHint: "Basta con algo pequeño",
+    freeTextHint: "Algo pequeño, o busca",
     from: { routine: "Rutinas", keeper: "Tareas periódicas que tocan", spark: "Chispas" },
     stage: {
       picked: "Tu cosa de hoy",
       started: "Ya empezaste. Eso era lo difícil.",
-      done: "Hecho por hoy",
+      done: "Hecho por hoy. Con eso basta.",
     },
     start: "Empezar",
     change: "Cambiar",
@@ -22,6 +31,8 @@ export const today = {
     picked: "Elegida para hoy",
     finished: "Marcada como hecha",
     cleared: "Quitada",
+    inInbox: "Te espera en tus chispas",
+    declined: "Queda para otro momento",
   },
   routines: {
     empty: "Reúne unos pasos en una secuencia.",
@@ -43,5 +54,6 @@ export const today = {
     delete: "Eliminar rutina",
     deleteBody:
       "Se eliminan sus pasos y su progreso. Las chispas que le añadiste siguen en Ya ordenadas.",
+    deleted: "Rutina eliminada",
   },
 };

@@ -18,6 +18,7 @@ export const reminders = {
     paused: "已暂停",
     delete: "删除药物",
     deleteBody: "它的提醒会停止。过去的服药记录仍保留在备份中。",
+    deleted: "用药提醒已删除",
   },
   dose: {
     title: "服药",
@@ -73,6 +74,7 @@ export const reminders = {
     noHistory: "每次点“完成”，日期都会记在这里。",
     delete: "删除定期事",
     deleteBody: "它的提醒和完成记录会一并删除。",
+    deleted: "定期事已删除",
   },
   notice: {
     dose: "{time} 的药",
@@ -81,6 +83,8 @@ export const reminders = {
     keeper: "今天到期",
     openAppTitle: "请打开应用，以继续接收提醒",
     openApp: "现在有一项到时间了，之后的提醒还没有设置。",
+    spark: "你设的提醒到了",
+    keepersChannel: "定期事和闪念",
   },
   access: {
     checking: "正在检查…",

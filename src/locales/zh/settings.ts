@@ -61,5 +61,6 @@ export const settings = {
     saveRaw: "保存原始数据",
     saveRawHint: "包含全部已存内容的文件，用于修复",
     startOver: "从头开始",
+    handedOver: "你的文字已放到那个标签页里",
   },
 };

@@ -1,13 +1,26 @@
 export const today = {
-  home: { title: "今天", welcome: "欢迎回来。选一件事吧。", meds: "现在该服的药" },
+  home: {
+    title: "今天",
+    welcome: "欢迎回来。选一件事吧。",
+    meds: "现在该服的药",
+    leftOff: "上次做到这里",
+    nextStep: "下一步：{step}",
+    allTicked: "所有步骤都勾完了",
+    whatFor: "把闪过的念头记在下面。",
+    noReset: "离开多久，这里都不会清零。",
+  },
   oneThing: {
     pick: "选一件事",
     pickHint: "小事也很好。开始最重要。",
     pickerTitle: "今天的一件事",
     freeText: "自己写一件",
-    freeTextHint: "小事也很好",
+    freeTextHint: "写件小事，或搜索",
     from: { routine: "流程", keeper: "到期的定期事", spark: "闪念" },
-    stage: { picked: "今日一事", started: "开始了。最难的一步已经过去。", done: "今天的完成了" },
+    stage: {
+      picked: "今日一事",
+      started: "开始了。最难的一步已经过去。",
+      done: "今天的完成了。这就够了。",
+    },
     start: "开始",
     change: "更换",
     clear: "清除",
@@ -18,6 +31,8 @@ export const today = {
     picked: "已选为今日一事",
     finished: "已标记为完成",
     cleared: "已清除",
+    inInbox: "已放进你的闪念里",
+    declined: "留到以后再说",
   },
   routines: {
     empty: "把几个步骤连成一个流程。",
@@ -37,5 +52,6 @@ export const today = {
     startedFresh: "已清除勾选",
     delete: "删除流程",
     deleteBody: "它的步骤和进度会一并删除。加入其中的闪念仍留在“已整理”里。",
+    deleted: "流程已删除",
   },
 };

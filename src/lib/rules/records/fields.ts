@@ -10,6 +10,8 @@ export type Flaw =
   | "notADate"
   | "notATime"
   | "inFuture"
+  | "dayPassed"
+  | "timePassed"
   | "intervalCount"
   | "stepCount"
   | "timeCount"

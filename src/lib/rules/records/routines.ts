@@ -23,6 +23,7 @@ export const routineRunSchema = v.object({
   startedAt: instant,
   checkedStepIds: v.pipe(v.array(id), v.maxLength(2 * LIMITS.steps)),
   finishedAt: v.nullable(instant),
+  tickedAt: v.optional(instant),
 });
 
 export type Routine = v.InferOutput<typeof routineSchema>;

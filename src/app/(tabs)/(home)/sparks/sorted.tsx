@@ -1,10 +1,10 @@
 import { WhenLoaded } from "@/components/shell/WhenLoaded";
-import { SortedScreen } from "@/screens/SortedScreen";
+import { SparkListScreen } from "@/screens/SparkListScreen";
 
 export default function SortedRoute() {
   return (
     <WhenLoaded>
-      <SortedScreen />
+      <SparkListScreen name="sorted" />
     </WhenLoaded>
   );
 }

@@ -1,0 +1,46 @@
+import type { ReactNode } from "react";
+import { View } from "react-native";
+
+import { corner, gap, themed } from "@/theme";
+
+import { Icon, type IconName } from "./Icon";
+import { Tap, type TapProps } from "./Tap";
+import { Text } from "./Text";
+
+/** An icon over its label. Tiles share their row evenly, so each is always in the same place. */
+export function Tile({ icon, label, ...rest }: TapProps & { icon: IconName; label: string }) {
+  const styles = useStyles();
+  return (
+    <Tap aria-label={label} {...rest} style={styles.tile} heldStyle={styles.held}>
+      <Icon name={icon} />
+      <Text kind="label" style={styles.label}>
+        {label}
+      </Text>
+    </Tap>
+  );
+}
+
+export function TileRow({ label, children }: { label?: string; children: ReactNode }) {
+  const styles = useStyles();
+  return (
+    <View role="group" aria-label={label} style={styles.row}>
+      {children}
+    </View>
+  );
+}
+
+const useStyles = themed((palette) => ({
+  row: { flexDirection: "row", flexWrap: "wrap" },
+  tile: {
+    flexGrow: 1,
+    minWidth: "24%",
+    maxWidth: "100%",
+    alignItems: "center",
+    gap: gap.xs,
+    paddingVertical: 10,
+    paddingHorizontal: 2,
+    borderRadius: corner.m,
+  },
+  held: { backgroundColor: palette.tint },
+  label: { textAlign: "center" },
+}));

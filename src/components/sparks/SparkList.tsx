@@ -1,0 +1,106 @@
+import { memo, type ReactElement } from "react";
+import { FlatList, StyleSheet } from "react-native";
+
+import type { Spark } from "@/lib/rules/records";
+import { listOf, periodOf } from "@/lib/rules/spark-lists";
+import { useDay, useFormats, useT } from "@/lib/store";
+import { capitalized } from "@/lib/store/when-words";
+
+import { Empty } from "../Empty";
+import { WINDOWED } from "../List";
+import { TOAST_ROOM } from "../surfaces";
+import { ListHeading } from "../titles";
+import { AsideRow } from "./AsideRow";
+import { NO_ROW, type RowProps } from "./row-controls";
+import { SelectableRow } from "./SelectableRow";
+import { SortedRow } from "./SortedRow";
+import { SparkRow } from "./SparkRow";
+import type { SparkListState } from "./use-spark-list";
+
+const ROWS = { inbox: SparkRow, aside: AsideRow, sorted: SortedRow };
+const EMPTY_ICONS = {
+  inbox: "sparkles-outline",
+  aside: "bookmark-outline",
+  sorted: "archive-outline",
+  search: "search-outline",
+} as const;
+
+type CellProps = RowProps & {
+  heading: string | undefined;
+  isSelected: boolean;
+  onToggle: ((id: string) => void) | undefined;
+};
+
+const Cell = memo(function Cell({ spark, rows, heading, isOpen, isSelected, onToggle }: CellProps) {
+  const Row = ROWS[listOf(spark)];
+  return (
+    <>
+      {heading && <ListHeading>{heading}</ListHeading>}
+      {onToggle && Row === SparkRow ? (
+        <SelectableRow spark={spark} isSelected={isSelected} onToggle={onToggle} />
+      ) : (
+        <Row spark={spark} rows={rows} isOpen={isOpen} />
+      )}
+    </>
+  );
+});
+
+type Props = {
+  list: SparkListState;
+  header?: ReactElement;
+  selection?: { ids: ReadonlySet<string>; toggle(id: string): void };
+};
+
+export function SparkList({
+  list: { name, sparks, rows, query, openId, showMore },
+  header,
+  selection,
+}: Props) {
+  const t = useT();
+  const day = useDay();
+  const formats = useFormats();
+
+  function headingOf(spark: Spark | undefined) {
+    if (!spark) return undefined;
+    if (query) return t(`lists.${listOf(spark)}.found`);
+    if (name === "aside") return t(spark.backOn ? "later.comingBack" : "later.kept");
+    const period = periodOf(spark, day);
+    return capitalized(
+      typeof period === "string" ? t(`when.${period}`) : formats.month(period.month, day.today),
+    );
+  }
+
+  const empty = query ? "search" : name;
+  // Each query starts a list of its own, at the top and with only its first screenful to draw.
+  return (
+    <FlatList
+      key={query}
+      {...WINDOWED}
+      data={sparks}
+      onEndReached={showMore}
+      contentContainerStyle={styles.list}
+      ListHeaderComponent={query ? undefined : header}
+      ListEmptyComponent={
+        <Empty
+          ref={rows.refFor(NO_ROW)}
+          icon={EMPTY_ICONS[empty]}
+          title={t(`lists.${empty}.empty`)}
+        />
+      }
+      renderItem={({ item, index }) => (
+        <Cell
+          spark={item}
+          rows={rows}
+          heading={headingOf(item) === headingOf(sparks[index - 1]) ? undefined : headingOf(item)}
+          isOpen={item.id === openId}
+          isSelected={selection?.ids.has(item.id) ?? false}
+          onToggle={selection?.toggle}
+        />
+      )}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  list: { flexGrow: 1, paddingBottom: TOAST_ROOM },
+});

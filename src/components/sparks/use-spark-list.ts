@@ -1,0 +1,79 @@
+import { useIsFocused } from "expo-router";
+import { useDeferredValue, useEffect, useState } from "react";
+
+import {
+  countAllSparks,
+  listOf,
+  searchSparks,
+  topSparks,
+  type SparkList,
+} from "@/lib/rules/spark-lists";
+import { unsortedSparks } from "@/lib/rules/sparks";
+import { useData } from "@/lib/store";
+
+import type { Question } from "./QuestionSheet";
+import { createRowControls } from "./row-controls";
+
+/** This many are read at a glance, and their lists stay plain. */
+const FEW = 10;
+const AT_A_TIME = 100;
+
+/** A list of sparks on a screen: what it shows, its search, and which spark is open. */
+export function useSparkList(name: SparkList, openOn?: string) {
+  const isInView = useIsFocused();
+  const table = useData((data) => data.sparks);
+  // Settled as the screen opens, so that the search box neither vanishes nor moves the rows.
+  const [hasTools] = useState(() => countAllSparks(table) > FEW);
+  const [typed, setTyped] = useState("");
+  // The field shows each key at once, and the rows follow.
+  const query = useDeferredValue(typed).trim();
+  const [limit, setLimit] = useState(AT_A_TIME);
+  const [openId, setOpenId] = useState<string>();
+  const [opened, setOpened] = useState<string[]>([]);
+  const [question, setQuestion] = useState<Question>();
+  const [rows] = useState(() =>
+    createRowControls({
+      onAsk: setQuestion,
+      onOpen(id) {
+        setOpenId(id);
+        if (id) setOpened((ids) => [...ids, id]);
+      },
+    }),
+  );
+  const first = unsortedSparks({ sparks: table }, [openOn ?? ""]).filter(
+    (one) => listOf(one) === name,
+  );
+  const sparks = query
+    ? searchSparks(table, query, limit, opened)
+    : [...new Set([...first, ...topSparks(table, name, limit)])];
+
+  useEffect(() => rows.follow(sparks));
+  useEffect(() => void (openOn && rows.open(openOn)), [rows, openOn]);
+  // Leaving the screen closes the open spark, which saves its edit.
+  useEffect(() => (isInView ? () => rows.open() : undefined), [rows, isInView]);
+
+  return {
+    name,
+    sparks,
+    rows,
+    query,
+    openId,
+    question,
+    hasTools,
+    answered: () => setQuestion(undefined),
+    showMore: () => setLimit(sparks.length + AT_A_TIME),
+    search: {
+      value: typed,
+      onChangeText(text: string) {
+        rows.open();
+        setOpened([]);
+        setLimit(AT_A_TIME);
+        setTyped(text);
+      },
+      /** A first search folds every text. Run as the field takes focus, it delays no keystroke. */
+      onFocus: () => void searchSparks(table, "\0"),
+    },
+  };
+}
+
+export type SparkListState = ReturnType<typeof useSparkList>;

@@ -1,0 +1,61 @@
+import type { App } from "@/lib/store/app";
+import { FakeDisk, type Platform } from "@/testing/fake-disk";
+import { Phone, settle, withFakeClock } from "@/testing/phone";
+import { rowsOf } from "@/testing/world";
+
+import { SCHEMA_VERSION } from "../../rules/limits";
+import { ROOT_KEY } from "../disk";
+import recordsV1 from "../fixtures/storage-v1-records.json";
+import storageV1 from "../fixtures/storage-v1.json";
+
+withFakeClock();
+
+function phoneWith(platform: Platform, values: Record<string, string>) {
+  const phone = new Phone(platform);
+  phone.disk = new FakeDisk(platform, Object.entries(values));
+  return phone;
+}
+
+const contentsOf = (app: App) => ({
+  ...rowsOf(app.ledger.data()),
+  settings: app.ledger.data().settings,
+  draft: app.capture.text(),
+});
+
+test("the version 1 snapshot opens whole", async () => {
+  const settings = { ...recordsV1.settings, schemaVersion: SCHEMA_VERSION };
+  expect(contentsOf(await phoneWith("android", storageV1).start())).toEqual({
+    ...recordsV1,
+    settings,
+  });
+});
+
+test.each<Platform>(["android", "ios", "web"])(
+  "on %s an upgrade is all or nothing, whichever write fails or is the last",
+  async (platform) => {
+    async function upgrade(fault?: FakeDisk["fault"]) {
+      const phone = phoneWith(platform, storageV1);
+      const app = await phone.start();
+      phone.disk.reset(fault);
+      void app.chooseLanguage("en");
+      void app.drafts.flush().catch(() => {});
+      await settle();
+      const { writes } = phone.disk;
+      phone.disk.reset();
+      return {
+        writes,
+        root: phone.disk.values.get(ROOT_KEY),
+        found: contentsOf(await phone.start()),
+      };
+    }
+    const whole = await upgrade();
+    expect(whole.root).toContain(`"schemaVersion":${SCHEMA_VERSION}`);
+    for (let nth = 1; nth <= whole.writes; nth++) {
+      for (const fault of ["fail", "kill"] as const) {
+        const { root, found } = await upgrade((write) => (write === nth ? fault : undefined));
+        expect([storageV1[ROOT_KEY], whole.root]).toContain(root);
+        expect(found).toEqual(whole.found);
+      }
+    }
+  },
+);
