@@ -69,11 +69,13 @@ for (const viewport of [
     }) => {
       test.slow();
       await page.setViewportSize(viewport);
+      await page.addInitScript(() => Object.defineProperty(Notification, "permission", { value: "denied" }));
       page.on("filechooser", () => {});
       async function afterTaps(spots: Spot[]) {
         await store(page, TOURED);
         await page.clock.setSystemTime(SAMPLE_NOW);
         await visit(page, stop);
+        await page.clock.runFor(400);
         await touch(page, spots, 120);
         return outcomeOn(page);
       }
