@@ -72,6 +72,12 @@ test("iOS may send time-sensitive notifications, has the fonts, and asks for not
   expect(read("ios/DailyDoReminder/Info.plist")).not.toContain("UsageDescription");
 });
 
+test("iOS may run the periodic sync in the background", () => {
+  expect(read("ios/DailyDoReminder/Info.plist")).toMatch(
+    /BGTaskSchedulerPermittedIdentifiers[^]*>processing</,
+  );
+});
+
 test("iOS starts through the scene lifecycle, without which an Xcode 27 build crashes at launch", () => {
   expect(read("ios/DailyDoReminder/Info.plist")).toMatch(
     /UIApplicationSceneManifest[^]*UISceneDelegateClassName<\/key>\s*<string>EXExpoAppSceneDelegate/,

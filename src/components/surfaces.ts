@@ -26,6 +26,7 @@ export const useSurfaces = themed((palette) => ({
   fill: { flex: 1, minWidth: 0 },
   padded: { padding: gap.l, gap: gap.m },
   inSheet: { padding: gap.l, paddingTop: gap.xs, gap: gap.m },
+  flatList: { flexGrow: 1, paddingBottom: TOAST_ROOM },
   scrolled: {
     flexGrow: 1,
     gap: gap.s,

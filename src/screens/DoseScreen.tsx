@@ -10,8 +10,8 @@ import { Page } from "@/components/Page";
 import { useSurfaces } from "@/components/surfaces";
 import { Text } from "@/components/Text";
 import { BackBar } from "@/components/titles";
-import { canSnooze } from "@/lib/rules/dose-marks";
-import { doseNamedBy, findDose, isMarked, lastTakenAt, type DoseLink } from "@/lib/rules/doses";
+import { hasSnoozesLeft, isAwaited } from "@/lib/rules/dose-marks";
+import { doseNamedBy, findDose, isMarked, lastTaken, type DoseLink } from "@/lib/rules/doses";
 import { actions, useFormats, useMoment, useT, useTables } from "@/lib/store";
 import type { SaveResult } from "@/lib/store/ledger";
 import { gap } from "@/theme";
@@ -30,7 +30,7 @@ export function DoseScreen({ link }: { link: DoseLink }) {
   if (!dose) return <Gone backTo="/meds" />;
 
   const { med, log } = dose;
-  const lastTaken = lastTakenAt(data.doseLogs, med.id, moment.today);
+  const offersSnooze = isAwaited(data, dose, moment);
   const other = log?.status === "taken" ? "skipped" : "taken";
 
   async function thenLeave(change: Promise<SaveResult>) {
@@ -63,7 +63,7 @@ export function DoseScreen({ link }: { link: DoseLink }) {
             onPress={() => thenLeave(actions.meds.mark(dose, "skipped"))}
             style={styles.half}
           />
-          {canSnooze(data, dose, moment) && (
+          {offersSnooze && hasSnoozesLeft(dose) && (
             <Button
               look="soft"
               label={t("dose.snooze")}
@@ -72,6 +72,11 @@ export function DoseScreen({ link }: { link: DoseLink }) {
             />
           )}
         </View>
+        {offersSnooze && !hasSnoozesLeft(dose) && (
+          <Text kind="note" ink="quiet">
+            {t("dose.noMoreSnoozes")}
+          </Text>
+        )}
       </>
     )
   );
@@ -79,6 +84,8 @@ export function DoseScreen({ link }: { link: DoseLink }) {
   return (
     <Page
       flat
+      // "Marked as taken" about another dose must never stand above this one.
+      toasts="errorsOnly"
       bar={<BackBar closes title={t("dose.title")} backTo="/meds" />}
       dock={<View style={surfaces.padded}>{buttons}</View>}
     >
@@ -106,11 +113,7 @@ export function DoseScreen({ link }: { link: DoseLink }) {
         </View>
         <View style={surfaces.row}>
           <Icon name="time-outline" ink="quiet" />
-          <Text ink="quiet">
-            {lastTaken
-              ? t("dose.lastTaken", { when: words.whenAt(lastTaken) })
-              : t("dose.neverTaken")}
-          </Text>
+          <Text ink="quiet">{words.lastTaken(lastTaken(data.doseLogs, med.id, moment))}</Text>
         </View>
       </ScrollView>
     </Page>

@@ -1,16 +1,19 @@
 import { router } from "expo-router";
-import { View } from "react-native";
+import { useState } from "react";
+import { StyleSheet, View } from "react-native";
 
-import { Button } from "@/components/Button";
+import { Button, RoundButton } from "@/components/Button";
 import { Gone } from "@/components/Empty";
 import { Icon } from "@/components/Icon";
+import { DidItEarlier } from "@/components/keepers/DidItEarlier";
 import { useKeeperWords } from "@/components/keepers/keeper-words";
 import { List } from "@/components/List";
 import { Page } from "@/components/Page";
 import { useSurfaces } from "@/components/surfaces";
 import { Text } from "@/components/Text";
 import { BackBar, SectionTitle } from "@/components/titles";
-import { completionsOf, dated } from "@/lib/rules/keepers";
+import { completionsOf } from "@/lib/rules/completions";
+import { dated } from "@/lib/rules/keepers";
 import type { Keeper } from "@/lib/rules/records";
 import { rowById } from "@/lib/rules/table";
 import { actions, useData, useDay, useFormats, useT } from "@/lib/store";
@@ -21,6 +24,7 @@ function Summary({ keeper }: { keeper: Keeper }) {
   const formats = useFormats();
   const item = dated(keeper, useDay());
   const words = useKeeperWords(item);
+  const [isAsking, setAsking] = useState(false);
   const reminder =
     keeper.reminderTime && t("keepers.remindsAt", { time: formats.time(keeper.reminderTime) });
   return (
@@ -32,13 +36,19 @@ function Summary({ keeper }: { keeper: Keeper }) {
         <Text kind="lead">{words.dueDate}</Text>
       </View>
       <Text ink="quiet">{[words.every, words.lastDone, reminder].filter(Boolean).join("\n")}</Text>
-      {item.stage !== "doneToday" && (
-        <Button
-          look="solid"
-          label={t("common.done")}
-          onPress={() => actions.keepers.done(keeper.id)}
-        />
-      )}
+      <View style={surfaces.buttons}>
+        {item.stage !== "doneToday" && (
+          <Button
+            large
+            look="solid"
+            icon="checkmark"
+            label={t("common.done")}
+            onPress={() => actions.keepers.done(keeper.id)}
+          />
+        )}
+        <Button label={t("keepers.didItEarlier")} onPress={() => setAsking(true)} />
+      </View>
+      {isAsking && <DidItEarlier id={keeper.id} onClosed={() => setAsking(false)} />}
     </View>
   );
 }
@@ -61,7 +71,8 @@ export function KeeperScreen({ id }: { id: string }) {
     <Page bar={<BackBar title={keeper.title} backTo="/keepers" action={edit} />}>
       <List
         tabIndex={0}
-        data={completionsOf(logs, id)}
+        data={completionsOf(logs, keeper)}
+        keyExtractor={String}
         ListHeaderComponent={
           <>
             <Summary keeper={keeper} />
@@ -69,9 +80,16 @@ export function KeeperScreen({ id }: { id: string }) {
           </>
         }
         renderItem={({ item }) => (
-          <View testID="completion" style={[surfaces.card, surfaces.row]}>
+          <View testID="completion" style={[surfaces.card, surfaces.row, styles.completion]}>
             <Icon name="checkmark-circle-outline" />
-            <Text>{formats.date(item.doneAt)}</Text>
+            <Text style={surfaces.fill}>{formats.date(item)}</Text>
+            <RoundButton
+              look="quiet"
+              icon="close"
+              label={t("common.remove")}
+              about={formats.date(item)}
+              onPress={() => actions.keepers.removeCompletion(id, item)}
+            />
           </View>
         )}
         ListEmptyComponent={<Text ink="quiet">{t("keepers.noHistory")}</Text>}
@@ -79,3 +97,5 @@ export function KeeperScreen({ id }: { id: string }) {
     </Page>
   );
 }
+
+const styles = StyleSheet.create({ completion: { paddingVertical: 0, paddingRight: 0 } });

@@ -77,10 +77,11 @@ test("a marked dose offers corrections only, and Snooze is gone after the third"
     fireEvent.press(screen.getByTestId("due-dose"));
     await press("Snooze 10 min");
   }
-  expect(screen.getByText("Snoozed until 09:40")).toBeOnTheScreen();
+  expect(screen.getByText("Snoozed until 10:00")).toBeOnTheScreen();
   fireEvent.press(screen.getByTestId("due-dose"));
   expect(screen.queryByText("Snooze 10 min")).toBeNull();
-  expect(screen.getByText("Last taken: Yesterday, 09:04")).toBeOnTheScreen();
+  expect(screen.getByText(/That was the third snooze/)).toBeOnTheScreen();
+  expect(screen.getByText("Last taken: Yesterday, 09:00")).toBeOnTheScreen();
   await press("Skip");
   await openApp(phone, "/dose?medId=vitamin-d&date=2027-01-06&time=09:00");
   await press("Change to taken");
@@ -122,10 +123,69 @@ test("a keeper takes its last-done date from the system's picker, and Undo of Do
   );
   await choose("Last done", "2026-12-01T12:00Z");
   await press("Save");
-  expect(screen.getByText("Ready when you are · Dec 8, 2026")).toBeOnTheScreen();
+  expect(screen.getByTestId("keeper-row")).toHaveTextContent(
+    /Ready when you arelast done 5 weeks ago/,
+  );
   await press("Done");
   await pass(4900);
   expect(button("Undo")).toBeOnTheScreen();
   await pass(200);
   expect(screen.queryByText("Undo")).toBeNull();
+});
+
+test("last night's dose, skipped by mistake, is corrected from the med's past week", async () => {
+  const phone = phoneWith({ meds: [medOf("Iron", ["23:30"])] });
+  jest.setSystemTime(at("2027-01-07 00:05"));
+  await openApp(phone);
+  fireEvent.press(screen.getByTestId("due-dose"));
+  await press("Skip");
+  await openApp(phone, "/meds");
+  await press("Past week");
+  fireEvent.press(screen.getByText("Skipped"));
+  await press("Change to taken");
+  expect(stored().doseLogs).toMatchObject([{ date: "2027-01-06", status: "taken" }]);
+});
+
+test("a mark's toast names its med, and never stands above another dose", async () => {
+  const phone = phoneWith({ meds: [medOf("Iron", ["10:00"]), medOf("Zinc", ["10:00"])] });
+  jest.setSystemTime(at("2027-01-06 10:00"));
+  await openApp(phone);
+  await press("Iron");
+  await press("Taken");
+  expect(screen.getByTestId("toast")).toHaveTextContent(/^Iron marked as takenToday, 10:00/);
+  await press("Zinc");
+  expect(screen.queryByTestId("toast")).toBeNull();
+});
+
+test("Last taken names the dose by its own time, and says when it was marked if that was much later", async () => {
+  const phone = phoneWith(SAMPLE);
+  jest.setSystemTime(at("2027-01-06 20:50"));
+  await openApp(phone, "/meds");
+  await press("09:00");
+  await press("Taken");
+  await press("21:00");
+  expect(screen.getByText("Last taken: Today, 09:00 Marked: Today, 20:50")).toBeOnTheScreen();
+});
+
+test("the editor shows the next dose before Save, and asks about a time added beside a mark", async () => {
+  await openApp(phoneWith({ meds: [medOf("Iron", ["10:00"])] }), "/meds");
+  for (const label of ["10:00", "Taken", "Iron"]) await press(label);
+  await choose("Time 1", "2000-01-01T11:00Z");
+  expect(screen.getByText("Next dose: Tomorrow, 11:00")).toBeOnTheScreen();
+  await press("Add time");
+  await choose("Time 2", "2000-01-01T18:00Z");
+  await press("Save");
+  await press("From tomorrow");
+  expect(screen.getByText("Next: Tomorrow, 11:00")).toBeOnTheScreen();
+  expect(stored().meds[0]?.times).toEqual(["11:00", "18:00"]);
+});
+
+test("a keeper done earlier gets that day, and a false completion can be removed", async () => {
+  await openApp(phoneWith(SAMPLE), "/keepers/trim-nails");
+  await press("Did it earlier");
+  await choose("Day", "2027-01-03T12:00Z");
+  await press("Save");
+  expect(stored().keepers[0]?.lastDoneAt).toBe("2027-01-03");
+  await press("Remove: Jan 3");
+  expect([stored().keepers, stored().keeperLogs]).toEqual([SAMPLE.keepers, SAMPLE.keeperLogs]);
 });

@@ -1,4 +1,5 @@
 import type { Event, Notification, TimestampTrigger } from "@notifee/react-native";
+import { Platform } from "react-native";
 
 import { dayAfter, firstInstantAt, wallOf, weekdayOn } from "./wall-clock";
 
@@ -27,6 +28,7 @@ export class FakeNotifee {
   zone = "UTC";
   authorizationStatus = 1;
   allowsExactAlarms = true;
+  isAppInFront = false;
   /** Drops every post in silence, as Android does past its limits. */
   dropsPosts = false;
   blockedChannels: string[] = [];
@@ -42,21 +44,42 @@ export class FakeNotifee {
   constructor(readonly platform: "android" | "ios") {}
 
   private emit(type: number, notification: Notification) {
-    // iOS runs no code when a notification arrives.
-    if (this.platform === "android" || type === EVENT.press)
+    // iOS runs no code when a notification arrives, unless the app is in front.
+    if (this.platform === "android" || this.isAppInFront || type === EVENT.press)
       this.events.push({ type, detail: { notification } });
   }
 
-  takeEvents = () => this.events.splice(0);
+  takeEvents = (drops: () => boolean) =>
+    this.events.splice(0).filter(({ type }) => type !== EVENT.delivered || !drops());
+
+  /** Before Android 12 a tap's intent is numbered from zero in each process, and replaces its namesake. */
+  private nextIntent = 0;
+  private readonly intents = new Map<number, Notification>();
+  private readonly intentOf = new Map<string, number>();
+  private readonly expiries = new Map<string, number>();
+
+  endProcess() {
+    if (Number(Platform.Version) < 31 && this.platform === "android") this.nextIntent = 0;
+  }
+
+  /** Android takes down a notification whose `timeoutAfter` has run out. */
+  expire() {
+    for (const id of this.displayed.keys())
+      if (this.expiries.get(id)! <= Date.now()) this.displayed.delete(id);
+  }
 
   private post(notification: Notification) {
     const { id = "", android, ios } = notification;
+    this.expire();
     const isUpdate = this.displayed.has(id);
     const isFull = !isUpdate && this.displayed.size >= CAPS[this.platform].shown;
     const hasChannel = this.platform === "ios" || this.channels.has(android?.channelId ?? "");
     if (isFull) this.capsPassed.push(`shown ${id}`);
     if (!isFull && hasChannel && !this.dropsPosts && this.authorizationStatus === 1) {
       this.displayed.set(id, notification);
+      this.expiries.set(id, Date.now() + (android?.timeoutAfter ?? Infinity));
+      this.intents.set(this.nextIntent, notification);
+      this.intentOf.set(id, this.nextIntent++);
       const sound =
         this.platform === "ios" ? ios?.sound : this.channels.get(android!.channelId!)?.sound;
       if (sound === "default" && !(isUpdate && android?.onlyAlertOnce))
@@ -119,7 +142,7 @@ export class FakeNotifee {
   tap(id: string, on: "press" | "actionPress" = "press") {
     const notification = this.displayed.get(id)!;
     if (this.platform === "ios" || notification.android?.autoCancel) this.displayed.delete(id);
-    this.emit(EVENT[on], notification);
+    this.emit(EVENT[on], this.intents.get(this.intentOf.get(id)!)!);
   }
 
   reboot() {
@@ -183,7 +206,7 @@ export class FakeNotifee {
     cancelAllNotificationsWithIds: async (ids: string[], type: number) =>
       this.cancel(ids, { shown: type !== 2, pending: type !== 1 }),
     cancelDisplayedNotification: async (id: string) => this.cancel([id], { pending: false }),
-    cancelTriggerNotification: async (id: string) => this.cancel([id], { shown: false }),
+    cancelTriggerNotificationsWithIds: async (ids: string[]) => this.cancel(ids, { shown: false }),
     openNotificationSettings: async () => void this.calls.push("open notification settings"),
     openAlarmPermissionSettings: async () => void this.calls.push("open alarm settings"),
   };

@@ -31,3 +31,24 @@ NativeModules.NotifeeApiModule = { ANDROID_API_LEVEL: 34, addListener() {}, remo
 
 export const headlessTasks = new Map<string, () => (event: unknown) => Promise<void>>();
 AppRegistry.registerHeadlessTask = (name, provider) => void headlessTasks.set(name, provider);
+
+/** The tasks that the app has defined, and how often it has asked the system to run each. */
+export const mockTasks = {
+  defined: new Map<string, () => Promise<unknown>>(),
+  registered: new Map<string, object>(),
+};
+jest.mock("expo-task-manager", () => ({
+  defineTask: (name: string, task: () => Promise<unknown>) => mockTasks.defined.set(name, task),
+}));
+jest.mock("expo-background-task", () => ({
+  BackgroundTaskResult: { Success: 1 },
+  registerTaskAsync: async (name: string, options: object) =>
+    void mockTasks.registered.set(name, options),
+}));
+
+// Jest's fake timers would hold an idle callback until the clock moved.
+Object.defineProperty(globalThis, "requestIdleCallback", {
+  get: () => (run: () => void) => run(),
+  set() {},
+  configurable: true,
+});

@@ -1,11 +1,12 @@
 import notifee, { type Event } from "@notifee/react-native";
 import { DeviceEventEmitter, NativeModules, Platform } from "react-native";
 
+import { onBackgroundWake } from "@/lib/device/background-wake";
 import { createSystemReminders } from "@/lib/device/system-reminders";
 import type { App } from "@/lib/store/app";
 
 import { FakeNotifee } from "./fake-notifee";
-import { headlessTasks } from "./native-mocks";
+import { headlessTasks, mockTasks } from "./native-mocks";
 import { dropTimers, Phone, settle } from "./phone";
 
 export const OS = Platform.OS as "android" | "ios";
@@ -16,6 +17,8 @@ const EVENT = "app.notifee.notification-event";
 export class NotifeePhone extends Phone {
   readonly system = new FakeNotifee(OS);
   app: App | undefined;
+  /** Android may end the process before a delivery's event has run. */
+  dropsEvent = () => false;
 
   constructor() {
     super(OS);
@@ -25,7 +28,7 @@ export class NotifeePhone extends Phone {
 
   override device() {
     this.kill();
-    return { ...super.device(), reminders: createSystemReminders() };
+    return { ...super.device(), reminders: createSystemReminders(), onBackgroundWake };
   }
 
   override async start() {
@@ -43,6 +46,7 @@ export class NotifeePhone extends Phone {
     (
       notifee as unknown as { emitter: { removeAllListeners(name: string): void } }
     ).emitter.removeAllListeners(EVENT);
+    if (this.app) this.system.endProcess();
     this.app = undefined;
   }
 
@@ -54,7 +58,11 @@ export class NotifeePhone extends Phone {
   /** Hands notifee's events to its background handler, starting the app with no screens if need be. */
   async handleEvents() {
     await settle();
-    for (let round = 0, events: Event[]; (events = this.system.takeEvents()).length; round++) {
+    for (
+      let round = 0, events: Event[];
+      (events = this.system.takeEvents(this.dropsEvent)).length;
+      round++
+    ) {
       if (round > 10) throw new Error("Notification events are feeding each other");
       if (!this.app) await this.start();
       for (const event of events) {
@@ -63,6 +71,13 @@ export class NotifeePhone extends Phone {
       }
       await settle();
     }
+  }
+
+  /** The system runs the periodic background task. */
+  async wake() {
+    if (!this.app) await this.start();
+    for (const name of mockTasks.registered.keys()) await mockTasks.defined.get(name)!();
+    await this.handleEvents();
   }
 
   /** Lets time pass with no one at the phone, and gives what was heard. */
@@ -75,6 +90,7 @@ export class NotifeePhone extends Phone {
       await this.handleEvents();
     }
     jest.setSystemTime(end);
+    this.system.expire();
     return this.system.heard.slice(before);
   }
 }

@@ -79,6 +79,7 @@ export class Phone {
       region: () => this.region,
       newId: () => `00000000-0000-4000-8000-${String(++this.ids).padStart(12, "0")}`,
       otherCopies,
+      onBackgroundWake: async () => {},
       copyText: async (text) => this.copied.push(text) > 0,
       openUrl: async (url) => this.openedUrls.push(url),
       watchConnection: (listener) => {

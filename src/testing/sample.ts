@@ -39,6 +39,16 @@ export const medOf = (
   ...more,
 });
 
+/** A med as its editor saves it. `08:00>09:00` moves the time that an import gave as 08:00. */
+export const medFormOf = (
+  name: string,
+  times: string[],
+  more: Parameters<typeof medOf>[2] = {},
+) => ({
+  ...medOf(name, times, more),
+  times: times.map((row) => ({ id: row.slice(0, 5), time: row.slice(-5) })),
+});
+
 export const keeperOf = (title: string, more: Partial<Backup["keepers"][number]> = {}) => ({
   id: title.toLowerCase().replace(/\W/g, "-"),
   title,

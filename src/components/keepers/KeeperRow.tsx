@@ -6,13 +6,12 @@ import { dated, dueKeepers } from "@/lib/rules/keepers";
 import { pickOn } from "@/lib/rules/one-thing";
 import type { Keeper } from "@/lib/rules/records";
 import { actions, useData, useDay, useT } from "@/lib/store";
-import { gap } from "@/theme";
 
-import { Button } from "../Button";
-import { Icon } from "../Icon";
 import { LinkRow } from "../LinkRow";
 import { useSurfaces } from "../surfaces";
+import { Tap } from "../Tap";
 import { Text } from "../Text";
+import { Tick } from "../Tick";
 import { SectionTitle } from "../titles";
 import { useKeeperWords } from "./keeper-words";
 
@@ -27,30 +26,32 @@ export const KeeperRow = memo(function KeeperRow({ keeper }: { keeper: Keeper })
   const isNear = item.stage === "ready" || item.stage === "soon";
   return (
     <View testID="keeper-row" style={[surfaces.card, styles.row]}>
+      {item.stage === "doneToday" ? (
+        <View style={styles.tick}>
+          <Tick isOn />
+        </View>
+      ) : (
+        <Tap
+          aria-label={`${t("common.done")}: ${title}`}
+          onPress={() => actions.keepers.done(id)}
+          style={styles.tick}
+        >
+          <Tick />
+        </Tap>
+      )}
       <LinkRow
+        leads
         title={title}
         onPress={() => router.navigate({ pathname: "/keepers/[id]", params: { id } })}
-        style={styles.words}
+        style={[surfaces.fill, styles.words]}
       >
         <Text kind={isNear ? "label" : "note"} ink={isNear ? "accent" : "quiet"}>
-          {`${words.dueIn} · ${words.dueDate}`}
+          {item.stage === "ready" ? words.dueIn : `${words.dueIn} · ${words.dueDate}`}
         </Text>
         <Text kind="note" ink="quiet">
-          {words.lastDone}
+          {words.lastDone ?? words.every}
         </Text>
       </LinkRow>
-      <View style={styles.end}>
-        {item.stage === "doneToday" ? (
-          <Icon name="checkmark-circle" size={28} />
-        ) : (
-          <Button
-            look="soft"
-            label={t("common.done")}
-            about={title}
-            onPress={() => actions.keepers.done(id)}
-          />
-        )}
-      </View>
     </View>
   );
 });
@@ -75,7 +76,7 @@ export function DueKeepers() {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: "row", flexWrap: "wrap", alignItems: "center", justifyContent: "flex-end" },
-  words: { flexGrow: 1, flexShrink: 1, flexBasis: 170, paddingRight: 0 },
-  end: { padding: gap.m },
+  row: { flexDirection: "row" },
+  tick: { width: 56, alignItems: "center", justifyContent: "center" },
+  words: { paddingLeft: 0 },
 });

@@ -14,7 +14,7 @@ export function useKeeperWords({ keeper, due, stage }: DatedKeeper) {
   }
 
   function lastDone(day: string | null) {
-    if (day === null) return t("keepers.notDoneYet");
+    if (day === null) return undefined;
     return day >= today ? t("keepers.doneToday") : t("keepers.doneAgo", { span: span(day, today) });
   }
 

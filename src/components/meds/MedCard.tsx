@@ -1,35 +1,27 @@
 import { router } from "expo-router";
-import { View } from "react-native";
+import { StyleSheet, View } from "react-native";
 
-import { dosesOn, isMarked, nextDose, type Dose } from "@/lib/rules/doses";
+import { comingDoses, dosesOn, dueDose } from "@/lib/rules/doses";
 import type { Med } from "@/lib/rules/records";
-import { useData, useFormats, useMoment, useT } from "@/lib/store";
-import { gap, themed } from "@/theme";
+import { useData, useMoment, useT } from "@/lib/store";
+import { gap } from "@/theme";
 
-import { Icon } from "../Icon";
+import { Button } from "../Button";
 import { LinkRow } from "../LinkRow";
 import { useSurfaces } from "../surfaces";
-import { Tap } from "../Tap";
 import { Text } from "../Text";
-import { openDose, useDoseWords } from "./dose-words";
-
-function iconOf({ log }: Dose) {
-  if (log?.status === "taken") return "checkmark-circle";
-  return log?.status === "skipped" ? "remove-circle-outline" : "ellipse-outline";
-}
+import { useDoseWords } from "./dose-words";
+import { DoseRow } from "./DoseRow";
 
 export function MedCard({ med }: { med: Med }) {
   const t = useT();
-  const styles = useStyles();
   const surfaces = useSurfaces();
-  const formats = useFormats();
   const words = useDoseWords();
   const moment = useMoment();
   const logs = useData((data) => data.doseLogs);
-  const next = nextDose(logs, med, moment);
+  const [next] = comingDoses(logs, med, moment);
   const doses = dosesOn(logs, med, [moment.today], moment);
-  // As on Home, a dose that a later one has followed no longer calls for attention.
-  const latest = doses.findLast((dose) => dose.at <= moment.now);
+  const due = dueDose(logs, med, moment);
   return (
     <View testID="med-card" style={[surfaces.card, styles.card]}>
       <LinkRow
@@ -45,30 +37,24 @@ export function MedCard({ med }: { med: Med }) {
           </Text>
         )}
       </LinkRow>
-      {doses.map((dose) => {
-        const isDue = dose === latest && !isMarked(dose.log);
-        return (
-          <Tap
-            key={dose.time}
-            testID="dose-row"
-            onPress={() => openDose(dose)}
-            style={[surfaces.row, surfaces.ruled, styles.dose, isDue && styles.due]}
-          >
-            <Icon name={iconOf(dose)} ink={isDue ? "warmInk" : "accent"} />
-            <Text style={styles.time}>{formats.time(dose.time)}</Text>
-            <Text kind="label" ink={isDue ? "warmInk" : "quiet"}>
-              {words.state(dose)}
-            </Text>
-          </Tap>
-        );
-      })}
+      {doses.map((dose) => (
+        <DoseRow key={dose.time} dose={dose} isDue={dose.at === due?.at} />
+      ))}
+      <View style={[surfaces.ruled, styles.foot]}>
+        <Button
+          small
+          look="quiet"
+          icon="time-outline"
+          label={t("meds.week")}
+          about={med.name}
+          onPress={() => router.navigate({ pathname: "/meds/[id]", params: { id: med.id } })}
+        />
+      </View>
     </View>
   );
 }
 
-const useStyles = themed((palette) => ({
+const styles = StyleSheet.create({
   card: { overflow: "hidden" },
-  dose: { flexWrap: "wrap", rowGap: 0, paddingVertical: gap.m },
-  due: { backgroundColor: palette.warm },
-  time: { flexGrow: 1 },
-}));
+  foot: { alignItems: "flex-start", paddingHorizontal: gap.m },
+});

@@ -3,7 +3,7 @@ import { View } from "react-native";
 
 import type { MedForm } from "@/lib/rules/forms";
 import { LIMITS } from "@/lib/rules/limits";
-import { useFormats, useT } from "@/lib/store";
+import { actions, useFormats, useT } from "@/lib/store";
 
 import { Button, RoundButton } from "../Button";
 import { Chips } from "../forms/Chips";
@@ -11,6 +11,7 @@ import { EditorSection } from "../forms/Editor";
 import { FlawLine } from "../forms/Field";
 import { WhenInput } from "../platform/WhenInput";
 import { useSurfaces } from "../surfaces";
+import { NextDoseLine } from "./NextDoseLine";
 
 export const USUAL_TIMES = ["09:00", "21:00", "13:00", "18:00", "07:00", "15:00"] as const;
 const MONDAY_FIRST = [1, 2, 3, 4, 5, 6, 0];
@@ -56,26 +57,28 @@ export function DaysFields({ control }: Props) {
   );
 }
 
-export function TimesFields({ control }: Props) {
+export function TimesFields({ id: medId, control }: Props & { id: string }) {
   const t = useT();
   const surfaces = useSurfaces();
   const { field, fieldState } = useController({ control, name: "times" });
   const times = field.value;
-  const flaws = fieldState.error as ({ message?: string } | undefined)[] | undefined;
-  const unused = USUAL_TIMES.find((time) => !times.includes(time));
+  const flaws = fieldState.error as ({ time?: { message?: string } } | undefined)[] | undefined;
+  const unused = USUAL_TIMES.find((time) => times.every((row) => row.time !== time));
   return (
     <EditorSection title={t("meds.times")}>
-      {times.map((time, index) => {
+      {times.map(({ id, time }, index) => {
         const label = t("meds.time", { number: index + 1 });
         return (
-          <View key={index} style={surfaces.buttons}>
+          <View key={id} style={surfaces.buttons}>
             <WhenInput
               mode="time"
               label={label}
               value={time}
               suggested={USUAL_TIMES[0]}
               onChange={(value) =>
-                field.onChange(times.map((old, at) => (at === index ? (value ?? "") : old)))
+                field.onChange(
+                  times.map((row) => (row.id === id ? { id, time: value ?? "" } : row)),
+                )
               }
             />
             {times.length > 1 && (
@@ -84,10 +87,10 @@ export function TimesFields({ control }: Props) {
                 icon="close"
                 label={t("common.remove")}
                 about={label}
-                onPress={() => field.onChange(times.filter((_, at) => at !== index))}
+                onPress={() => field.onChange(times.filter((row) => row.id !== id))}
               />
             )}
-            <FlawLine flaw={flaws?.[index]?.message} />
+            <FlawLine flaw={flaws?.[index]?.time?.message} />
           </View>
         );
       })}
@@ -97,10 +100,11 @@ export function TimesFields({ control }: Props) {
             look="soft"
             icon="add"
             label={t("meds.addTime")}
-            onPress={() => field.onChange([...times, unused])}
+            onPress={() => field.onChange([...times, { id: actions.newId(), time: unused }])}
           />
         </View>
       )}
+      <NextDoseLine id={medId} control={control} />
     </EditorSection>
   );
 }

@@ -1,5 +1,5 @@
 import { memo, type ReactElement } from "react";
-import { FlatList, StyleSheet } from "react-native";
+import { FlatList } from "react-native";
 
 import type { Spark } from "@/lib/rules/records";
 import { listOf, periodOf } from "@/lib/rules/spark-lists";
@@ -8,7 +8,7 @@ import { capitalized } from "@/lib/store/when-words";
 
 import { Empty } from "../Empty";
 import { WINDOWED } from "../List";
-import { TOAST_ROOM } from "../surfaces";
+import { useSurfaces } from "../surfaces";
 import { ListHeading } from "../titles";
 import { AsideRow } from "./AsideRow";
 import { NO_ROW, type RowProps } from "./row-controls";
@@ -57,6 +57,7 @@ export function SparkList({
   selection,
 }: Props) {
   const t = useT();
+  const surfaces = useSurfaces();
   const day = useDay();
   const formats = useFormats();
 
@@ -78,7 +79,7 @@ export function SparkList({
       {...WINDOWED}
       data={sparks}
       onEndReached={showMore}
-      contentContainerStyle={styles.list}
+      contentContainerStyle={surfaces.flatList}
       ListHeaderComponent={query ? undefined : header}
       ListEmptyComponent={
         <Empty
@@ -100,7 +101,3 @@ export function SparkList({
     />
   );
 }
-
-const styles = StyleSheet.create({
-  list: { flexGrow: 1, paddingBottom: TOAST_ROOM },
-});

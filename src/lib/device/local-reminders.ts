@@ -17,7 +17,7 @@ export function createLocalReminders(capabilities: Capabilities = CAPABILITIES.w
       scheduled.set(id, { ...options, id, fireAt });
       return "scheduled";
     },
-    cancel: async (id) => void scheduled.delete(id),
+    cancel: async (...ids) => ids.forEach((id) => scheduled.delete(id)),
     async cancelAll() {
       scheduled.clear();
       shown.clear();
@@ -44,7 +44,7 @@ export function createLocalReminders(capabilities: Capabilities = CAPABILITIES.w
       shown.set(item.id, item);
       deliver(item);
     }
-    if (due.length) await listener?.changed();
+    if (due.length) await listener?.delivered(now);
   }
 
   return {

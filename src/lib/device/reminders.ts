@@ -12,6 +12,8 @@ export type NoticeOptions = {
   doseAction?: string;
   repeat?: "daily" | "weekly";
   exact: boolean;
+  /** When it takes itself down. */
+  until?: number;
   /** Differs whenever the notification has to be made again. */
   stamp: string;
 };
@@ -26,8 +28,8 @@ export type Access = {
 };
 
 export type ReminderListener = {
-  /** A notification was delivered or swiped away. */
-  changed(): Promise<void>;
+  delivered(fireAt: number): Promise<void>;
+  dismissed(): Promise<void>;
   tapped(link: string): void;
 };
 
@@ -38,8 +40,8 @@ export type Reminders = {
     fireAt: number,
     options: NoticeOptions,
   ): Promise<"scheduled" | "denied" | "past">;
-  /** Cancels what is pending under this id, and leaves what is showing. */
-  cancel(id: string): Promise<void>;
+  /** Cancels what is pending under these ids, and leaves what is showing. */
+  cancel(...ids: string[]): Promise<void>;
   cancelAll(): Promise<void>;
   permissionStatus(): Promise<Access>;
   /** False where the app cannot open them. */

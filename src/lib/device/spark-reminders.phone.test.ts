@@ -10,7 +10,7 @@ const FRIDAY = { day: "2027-01-08", time: "15:00" };
 test("a spark's reminder fires once, leads to the spark, and comes down when it is sorted", async () => {
   const phone = new NotifeePhone().holding(sparksOf("dentist"));
   await (await phone.open()).sparks.setAside(["spark-0"], FRIDAY);
-  expect(await phone.sleepUntil(at("2027-01-20 08:00"))).toMatchObject([
+  expect(await phone.sleepUntil(at("2027-01-12 08:00"))).toMatchObject([
     {
       at: at("2027-01-08 15:00"),
       notification: { title: "dentist", data: { link: "/sparks?open=spark-0" } },

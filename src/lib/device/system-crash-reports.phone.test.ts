@@ -3,7 +3,7 @@ import NetInfo from "@react-native-community/netinfo";
 import { backupActions } from "@/lib/store/backup-actions";
 import { OS } from "@/testing/notifee-phone";
 import { Phone, settle, withFakeClock } from "@/testing/phone";
-import { keeperOf, medOf } from "@/testing/sample";
+import { keeperOf, medFormOf } from "@/testing/sample";
 
 import { createSystemCrashReports } from "./system-crash-reports";
 
@@ -74,7 +74,7 @@ test("nothing the user wrote is in any payload", async () => {
   app.device.disk.multiSet = async (entries) =>
     Promise.reject(new Error(`Cannot write ${entries.join()}`));
   app.capture.submit(`${marker} spark`);
-  await app.meds.save("m", medOf(`${marker} med`, ["09:00"], { note: `${marker} note` }));
+  await app.meds.save("m", medFormOf(`${marker} med`, ["09:00"], { note: `${marker} note` }));
   await app.keepers.save("k", keeperOf(`${marker} keeper`));
   for (const file of [
     `{"sparks": ${marker}`,

@@ -32,7 +32,8 @@ function notificationOf(
   options: NoticeOptions,
   via: "alarm" | "app",
 ): Notification {
-  const { channel, link, stamp, doseAction } = options;
+  const { channel, link, stamp, doseAction, until = 0 } = options;
+  const lifetime = until - Math.max(at, Date.now());
   const launch = (action: string) => ({ id: action, launchActivity: "default" });
   return {
     id,
@@ -47,6 +48,7 @@ function notificationOf(
       ongoing: !!doseAction,
       autoCancel: !doseAction,
       onlyAlertOnce: true,
+      ...(lifetime > 0 && { timeoutAfter: lifetime }),
       timestamp: at,
       showTimestamp: true,
       pressAction: launch("default"),
@@ -79,14 +81,23 @@ async function permission() {
   } as const;
 }
 
+/** Hundreds of alarms may be set in a row, and each gives way to whatever the user is doing. */
+const whenIdle = () => new Promise((resolve) => requestIdleCallback(resolve, { timeout: 100 }));
+
 /** The only module that imports notifee. */
 export function createSystemReminders(): Reminders {
   let launchWasRead = false;
+  // Before Android 12, notifee numbers its tap intents afresh in each process, so a new notification
+  // can take over an older one's tap. One with no stamp is posted again, which renews its intent.
+  const postedHere = new Set<string>();
+  const hasOwnTap = (id: string) =>
+    !isAndroid || Number(Platform.Version) >= 31 || postedHere.has(id);
 
   return {
     capabilities: isAndroid ? CAPABILITIES.android : CAPABILITIES.ios,
 
     async schedule(id, fireAt, options) {
+      await whenIdle();
       if ((await permission()).permission !== "granted") return "denied";
       if (fireAt <= Date.now()) return "past";
       // An exact alarm without access to exact alarms sets nothing and reports nothing.
@@ -102,16 +113,19 @@ export function createSystemReminders(): Reminders {
       return "scheduled";
     },
 
-    cancel: (id) => notifee.cancelTriggerNotification(id),
+    cancel: (...ids) => notifee.cancelTriggerNotifications(ids),
     cancelAll: () => notifee.cancelAllNotifications(),
     pending: async () => (await notifee.getTriggerNotifications()).map(postedOf),
     // Android lists the summaries that it makes for a group too, and removing one removes the group.
     showing: async () =>
       (await notifee.getDisplayedNotifications())
         .filter((one) => linkOf(one.notification))
-        .map(postedOf),
-    show: async (id, dueAt, options) =>
-      void (await notifee.displayNotification(notificationOf(id, dueAt, options, "app"))),
+        .map(postedOf)
+        .map((posted) => (hasOwnTap(posted.id) ? posted : { ...posted, stamp: "" })),
+    async show(id, dueAt, options) {
+      await notifee.displayNotification(notificationOf(id, dueAt, options, "app"));
+      postedHere.add(id);
+    },
     takeDown: (id) => notifee.cancelDisplayedNotification(id),
 
     async permissionStatus() {
@@ -140,13 +154,14 @@ export function createSystemReminders(): Reminders {
         })),
       ),
 
-    listen({ changed, tapped }) {
+    listen({ delivered, dismissed, tapped }) {
       async function handle({ type, detail: { notification } }: Event) {
         const link = linkOf(notification);
         if (link && (type === EventType.PRESS || type === EventType.ACTION_PRESS)) tapped(link);
         // Posting reports a delivery too. Answering that would loop if the system dropped the post.
         const fired = type === EventType.DELIVERED && notification?.data?.via === "alarm";
-        if (fired || type === EventType.DISMISSED) await changed();
+        if (fired) await delivered(postedOf({ notification }).fireAt);
+        if (type === EventType.DISMISSED) await dismissed();
       }
       notifee.onBackgroundEvent(handle);
       notifee.onForegroundEvent(handle);

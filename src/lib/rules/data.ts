@@ -83,6 +83,10 @@ type AnyRow = Rows[TableName];
 const putsOf = (change: Change, name: TableName): readonly AnyRow[] => change.put?.[name] ?? [];
 const removalsOf = (change: Change, name: TableName) => change.remove?.[name] ?? [];
 
+export const isEmpty = (change: Change) =>
+  !change.settings &&
+  TABLE_NAMES.every((name) => putsOf(change, name).length + removalsOf(change, name).length === 0);
+
 export function applyChange(data: Data, change: Change): Data {
   return dataOf(
     (name) => {

@@ -1,25 +1,25 @@
-import { DAY, isoOf } from "./calendar";
-import { accept, refuse, type Context, type Data, type Moment, type Outcome } from "./data";
+import { isoOf } from "./calendar";
+import { refuse, type Context, type Data, type Moment, type Outcome } from "./data";
 import {
-  activeFrom,
+  alertsAt,
   awaitedDoses,
   doseKey,
   findDose,
   isMarked,
-  LOOKBACK_DAYS,
-  pastDoses,
+  slotsOf,
+  SNOOZE_MS,
+  wallOf,
   type Dose,
   type DoseName,
   type MedData,
 } from "./doses";
 import { LIMITS } from "./limits";
-import type { DoseLog, Med } from "./records";
-import { allRows } from "./table";
+import type { DoseLog } from "./records";
 
 export type Mark = "taken" | "skipped";
 
-const logFor = (dose: Dose, { newId }: Context): DoseLog =>
-  dose.log ?? {
+export const logFor = (dose: Dose, { newId }: Context): DoseLog => ({
+  ...(dose.log ?? {
     id: newId(),
     medId: dose.medId,
     scheduledFor: isoOf(dose.at),
@@ -29,34 +29,21 @@ const logFor = (dose: Dose, { newId }: Context): DoseLog =>
     date: dose.date,
     time: dose.time,
     medName: dose.med.name,
-  };
+  }),
+  slotId: dose.slotId,
+});
 
-export const missingLogs = (data: Data, med: Med, context: Context) =>
-  pastDoses(data.doseLogs, med, context)
-    .filter((dose) => !dose.log && dose.at > context.now - LOOKBACK_DAYS * DAY)
-    .map((dose) => logFor(dose, context));
-
-/** Logs as pending each dose of the last week whose time has passed. It never marks one. */
-export function catchUpDoses(data: Data, context: Context): Outcome {
-  const all = allRows(data.meds);
-  const doseLogs = all.flatMap((med) => missingLogs(data, med, context));
-  // A med saved while the clock ran ahead would otherwise stay silent until that date.
-  const meds = all
-    .filter((med) => med.activeSince.at > context.now)
-    .map((med) => ({ ...med, ...activeFrom(context) }));
-  return doseLogs.length + meds.length
-    ? accept({ put: { doseLogs, meds } })
-    : refuse("nothingToDo");
+/** The result is the dose as it now stands. */
+function withLog(dose: Dose, fields: Partial<DoseLog>, context: Context): Outcome<Dose> {
+  const log = { ...logFor(dose, context), actedAt: isoOf(context.now), ...fields };
+  return { change: { put: { doseLogs: [log] } }, result: { ...dose, log } };
 }
 
-const withLog = (dose: Dose, fields: Partial<DoseLog>, context: Context) =>
-  accept({ put: { doseLogs: [{ ...logFor(dose, context), ...fields }] } });
-
 /** The first mark stands: a second tap, or one from a stale notification, changes nothing. */
-export function markDose(data: Data, name: DoseName, status: Mark, context: Context): Outcome {
+export function markDose(data: Data, name: DoseName, status: Mark, context: Context) {
   const dose = findDose(data, name, context);
   if (!dose || isMarked(dose.log) || dose.date > context.today) return refuse("nothingToDo");
-  return withLog(dose, { status, actedAt: isoOf(context.now) }, context);
+  return withLog(dose, { status }, context);
 }
 
 export function correctDose(
@@ -64,23 +51,33 @@ export function correctDose(
   name: DoseName,
   to: Mark | "pending",
   context: Context,
-): Outcome {
+): Outcome<Dose> {
   const dose = findDose(data, name, context);
   if (!dose || !isMarked(dose.log) || dose.log?.status === to) return refuse("nothingToDo");
-  return withLog(
-    dose,
-    { status: to, actedAt: to === "pending" ? null : isoOf(context.now) },
-    context,
+  if (to !== "pending") return withLog(dose, { status: to }, context);
+  if (dose.at <= context.now) return withLog(dose, { status: to, actedAt: null }, context);
+  // A time that has not come has no log. Its slot carries the dose, in case it has since moved.
+  const slots = slotsOf(dose.med).map((slot) =>
+    slot.id === dose.slotId ? { ...slot, carried: wallOf(dose) } : slot,
   );
+  return {
+    change: { put: { meds: [{ ...dose.med, slots }] }, remove: { doseLogs: [dose.log!.id] } },
+    result: dose,
+  };
 }
 
-export const canSnooze = (data: MedData, dose: Dose, moment: Moment) =>
-  (dose.log?.snoozeCount ?? 0) < LIMITS.snoozes &&
+export const isAwaited = (data: MedData, dose: Dose, moment: Moment) =>
+  dose.med.active &&
   awaitedDoses(data.doseLogs, dose.med, moment).some((one) => doseKey(one) === doseKey(dose));
 
-export function snoozeDose(data: Data, name: DoseName, context: Context): Outcome {
+export const hasSnoozesLeft = ({ log }: Dose) => (log?.snoozeCount ?? 0) < LIMITS.snoozes;
+
+/** Adds to now, or to a snooze that is running. */
+export function snoozeDose(data: Data, name: DoseName, context: Context) {
   const dose = findDose(data, name, context);
-  if (!dose || !canSnooze(data, dose, context)) return refuse("nothingToDo");
+  if (!dose || !isAwaited(data, dose, context) || !hasSnoozesLeft(dose))
+    return refuse("nothingToDo");
+  const snoozedUntil = isoOf(Math.max(context.now, alertsAt(dose)) + SNOOZE_MS);
   const snoozeCount = (dose.log?.snoozeCount ?? 0) + 1;
-  return withLog(dose, { status: "snoozed", actedAt: isoOf(context.now), snoozeCount }, context);
+  return withLog(dose, { status: "snoozed", snoozedUntil, snoozeCount }, context);
 }

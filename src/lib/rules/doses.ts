@@ -1,88 +1,137 @@
-import { DAY, daysAround, HOUR, isDay, isTime, MINUTE, shiftDay, weekdayOf } from "./calendar";
-import type { Data, Moment, Today } from "./data";
-import type { DoseLog, Med } from "./records";
-import { allRows, memoize, rowById, rowsSince, type Table } from "./table";
-import { dayAt, instantOf, timeAt } from "./zone";
+import { daysAround, HOUR, isDay, isTime, MINUTE, shiftDay, weekdayOf } from "./calendar";
+import type { Data, Moment } from "./data";
+import type { DoseLog, Med, Slot } from "./records";
+import { allRows, groupedBy, memoize, rowById, rowsSince, type Table } from "./table";
+import { dayAt, instantOf } from "./zone";
 
-/** A dose is a med, a local date and a time, whatever the time zone. */
+// The past is the logs, and the future is the schedule. A dose that has a log is a dose whatever
+// the schedule now says, and the schedule says nothing about the time before it was saved.
+
+/** A dose is named by a med, a local date and a time, whatever the time zone. */
 export type DoseName = { medId: string; date: string; time: string };
-export type Dose = DoseName & { med: Med; at: number; log: DoseLog | undefined };
+export type Dose = DoseName & {
+  med: Med;
+  slotId: string | undefined;
+  at: number;
+  log?: DoseLog;
+  /** A time that had passed when the med was saved can be marked, but never comes due. */
+  comesDue: boolean;
+};
 export type MedData = Pick<Data, "meds" | "doseLogs">;
 
-const SNOOZE_MS = 10 * MINUTE;
+export const SNOOZE_MS = 10 * MINUTE;
 export const LOOKBACK_DAYS = 7;
 const STAYS_ON_HOME_MS = 12 * HOUR;
 
 /** Also the dose's notification id. */
 export const doseKey = ({ medId, date, time }: DoseName) => `dose/${medId}/${date}/${time}`;
 
+/** A wall-clock reading that sorts as text. */
+export const wallOf = ({ date, time }: { date: string; time: string }) => `${date}T${time}`;
+
 export const isMarked = (log: DoseLog | undefined) =>
   log?.status === "taken" || log?.status === "skipped";
 
-/** When the dose's alert is or was due: at its time, or at the end of its latest snooze. */
-export const alertsAt = ({ at, log }: Dose) =>
-  log?.status === "snoozed" && log.actedAt ? Date.parse(log.actedAt) + SNOOZE_MS : at;
+/** When the dose's alert is or was due: at its time, or at the end of its snooze. */
+export function alertsAt({ at, log }: Dose) {
+  if (log?.status !== "snoozed" || !log.actedAt) return at;
+  return log.snoozedUntil ? Date.parse(log.snoozedUntil) : Date.parse(log.actedAt) + SNOOZE_MS;
+}
 
 export const isSnoozing = (dose: Dose, now: number) =>
   dose.log?.status === "snoozed" && alertsAt(dose) > now;
 
-export const activeFrom = ({ now, today, zone }: Moment): Pick<Med, "activeSince"> => ({
-  activeSince: { at: now, wall: `${today}T${timeAt(now, zone)}` },
-});
+/** A med's times, each with its identity. One that was never edited is known by its time. */
+export const slotsOf = memoize((med: Med): Slot[] =>
+  med.times.map((time) => med.slots?.find((slot) => slot.time === time) ?? { id: time, time }),
+);
 
-export const usualTimesOn = (med: Pick<Med, "scheduleType" | "weekdays" | "times">, day: string) =>
-  med.scheduleType === "daily" || med.weekdays.includes(weekdayOf(day)) ? med.times : [];
+export const isDoseDay = (med: Pick<Med, "scheduleType" | "weekdays">, day: string) =>
+  med.scheduleType === "daily" || med.weekdays.includes(weekdayOf(day));
 
-export const timesOn = (med: Med, day: string) =>
-  med.editedDay?.date === day ? med.editedDay.times : usualTimesOn(med, day);
+const logIndexes = memoize((_: Table<DoseLog>) => new Map<string, Map<string, DoseLog[]>>());
 
-const logIndexes = memoize((_: Table<DoseLog>) => new Map<string, Map<string, DoseLog>>());
-
+/** By med and date. An imported file may hold two logs of one dose, so the marked ones come last. */
 function logsSince(table: Table<DoseLog>, day: string) {
   const known = logIndexes(table);
   if (!known.has(day)) {
-    // An imported file may hold two logs of one dose. The marked one counts.
     const logs = rowsSince(table, day).sort((a, b) => Number(isMarked(a)) - Number(isMarked(b)));
-    known.set(day, new Map(logs.map((log) => [doseKey(log), log])));
+    known.set(
+      day,
+      groupedBy(logs, (log) => log.medId + log.date),
+    );
   }
   return known.get(day)!;
 }
 
+export const isDoubted = (log: DoseLog, now: number) =>
+  !!log.doubtedAt && now < Date.parse(log.actedAt ?? "");
+
+/** What the schedule puts on a date. */
+function plannedOn(med: Med, date: string, now: number) {
+  const { at, wall: since, rewoundTo = since } = med.activeSince;
+  return (med.active ? slotsOf(med) : []).flatMap(({ id: slotId, time, after = "", carried }) => {
+    const wall = wallOf({ date, time });
+    const isRewound = now < at && wall >= rewoundTo && wall < since;
+    const isUsual =
+      isDoseDay(med, date) && (isRewound || (wall > after && date >= since.slice(0, 10)));
+    return [
+      ...(isUsual ? [{ slotId, time, comesDue: isRewound || wall >= since, isRewound }] : []),
+      ...(carried?.startsWith(date)
+        ? [{ slotId, time: carried.slice(11), comesDue: true, isRewound: false }]
+        : []),
+    ];
+  });
+}
+
 /** A med's doses on the given days, in order. */
 export function dosesOn(
-  logs: Table<DoseLog>,
+  table: Table<DoseLog>,
   med: Med,
   days: string[],
-  { today, zone }: Today,
+  { now, zone }: Moment,
 ): Dose[] {
-  if (!med.active || days[0] === undefined) return [];
-  const logged = logsSince(logs, days[0]);
-  const since = med.activeSince;
-  // After a flight west, a past day's times read as later instants than they were.
-  const wasActive = ({ at, date, time }: Dose) =>
-    at >= since.at && (date >= today || `${date}T${time}` >= since.wall);
-  return days
-    .flatMap((date) =>
-      timesOn(med, date).map((time) => {
-        const name = { medId: med.id, date, time };
-        return { ...name, med, at: instantOf(date, time, zone), log: logged.get(doseKey(name)) };
-      }),
-    )
-    .filter((dose) => dose.log || wasActive(dose));
+  const logs = logsSince(table, days[0]!);
+  const slotOf = (log: DoseLog) =>
+    slotsOf(med).find(({ id }) => id === log.slotId) ??
+    slotsOf(med).find(({ time }) => time === log.time);
+  return days.flatMap((date) => {
+    const logged = (logs.get(med.id + date) ?? [])
+      .filter((log) => !log.replaced && !isDoubted(log, now))
+      .map((log) => ({ slotId: slotOf(log)?.id, time: log.time, comesDue: true, log }));
+    const planned = plannedOn(med, date, now).filter(
+      (one) => !one.isRewound || !logged.some(({ slotId }) => slotId === one.slotId),
+    );
+    return [...new Map([...planned, ...logged].map((dose) => [dose.time, dose])).values()]
+      .map((dose) => ({ ...dose, med, medId: med.id, date, at: instantOf(date, dose.time, zone) }))
+      .sort((a, b) => a.at - b.at);
+  });
 }
 
 /** The doses of the last week whose time has come, in order. */
-export const pastDoses = (logs: Table<DoseLog>, med: Med, { now, today, zone }: Moment) =>
-  dosesOn(logs, med, daysAround(today, -LOOKBACK_DAYS, 0), { today, zone }).filter(
-    (dose) => dose.at <= now && dose.at > now - LOOKBACK_DAYS * DAY - HOUR,
+export const pastDoses = (logs: Table<DoseLog>, med: Med, moment: Moment) =>
+  dosesOn(logs, med, daysAround(moment.today, -LOOKBACK_DAYS, 0), moment).filter(
+    (dose) => dose.comesDue && dose.at <= moment.now,
   );
 
-/** At most one dose a med: its latest, while it is unmarked and recent. */
+/** The unmarked doses still to come within this many days, in order. */
+export const comingDoses = (logs: Table<DoseLog>, med: Med, moment: Moment, days = 15) =>
+  dosesOn(logs, med, daysAround(moment.today, 0, days), moment).filter(
+    (dose) => dose.comesDue && dose.at > moment.now && !isMarked(dose.log),
+  );
+
+/** A med's latest dose, while it is unmarked and its alert is recent. */
+export function dueDose(logs: Table<DoseLog>, med: Med, moment: Moment) {
+  const dose = med.active ? pastDoses(logs, med, moment).at(-1) : undefined;
+  if (!dose || isMarked(dose.log)) return undefined;
+  return dose.date === moment.today || moment.now - alertsAt(dose) <= STAYS_ON_HOME_MS
+    ? dose
+    : undefined;
+}
+
 export const dosesDueNow = (data: MedData, moment: Moment): Dose[] =>
   allRows(data.meds)
-    .flatMap((med) => pastDoses(data.doseLogs, med, moment).slice(-1))
-    .filter((dose) => !isMarked(dose.log))
-    .filter((dose) => dose.date === moment.today || moment.now - dose.at <= STAYS_ON_HOME_MS)
+    .flatMap((med) => dueDose(data.doseLogs, med, moment) ?? [])
     .sort((a, b) => a.at - b.at);
 
 /** The unmarked doses that may have a notification: today's, and the latest from an earlier day. */
@@ -96,18 +145,12 @@ export function awaitedDoses(logs: Table<DoseLog>, med: Med, moment: Moment): Do
   );
 }
 
-export const nextDose = (logs: Table<DoseLog>, med: Med, { now, today, zone }: Moment) =>
-  dosesOn(logs, med, daysAround(today, 0, 8), { today, zone }).find(
-    (one) => one.at > now && !isMarked(one.log),
-  );
-
-/** The dose that a link or a tap names. One that was logged outlives a change of schedule. */
-export function findDose(data: MedData, name: DoseName, day: Today): Dose | undefined {
+/** The dose that a link or a tap names. */
+export function findDose(data: MedData, name: DoseName, moment: Moment): Dose | undefined {
   const med = rowById(data.meds, name.medId);
-  if (!med) return undefined;
-  const log = logsSince(data.doseLogs, name.date).get(doseKey(name));
-  if (log) return { ...name, med, log, at: instantOf(name.date, name.time, day.zone) };
-  return dosesOn(data.doseLogs, med, [name.date], day).find((dose) => dose.time === name.time);
+  return (
+    med && dosesOn(data.doseLogs, med, [name.date], moment).find((dose) => dose.time === name.time)
+  );
 }
 
 export type DoseLink = Partial<DoseName> & { weekday?: string };
@@ -122,13 +165,17 @@ export function doseNamedBy(link: DoseLink, { now, today, zone }: Moment): DoseN
   return date && isDay(date) ? { medId, date, time } : undefined;
 }
 
-/** Looks through older history only if the med was not taken in the last week. */
-export function lastTakenAt(logs: Table<DoseLog>, medId: string, today: string) {
+/** By the dose's own day and time. Looks through older history only if the last week has none. */
+export function lastTaken(logs: Table<DoseLog>, medId: string, { now, today }: Moment) {
   for (const since of [shiftDay(today, -LOOKBACK_DAYS), ""]) {
-    const times = rowsSince(logs, since)
-      .filter((log) => log.medId === medId && log.status === "taken")
-      .map((log) => Date.parse(log.actedAt ?? log.scheduledFor));
-    if (times.length) return times.reduce((a, b) => Math.max(a, b));
+    const taken = rowsSince(logs, since).filter(
+      (log) =>
+        log.medId === medId &&
+        log.status === "taken" &&
+        log.date <= shiftDay(today, 1) &&
+        !isDoubted(log, now),
+    );
+    if (taken.length) return taken.reduce((a, b) => (wallOf(a) > wallOf(b) ? a : b));
   }
   return undefined;
 }

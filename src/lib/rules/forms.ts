@@ -2,6 +2,7 @@ import * as v from "valibot";
 
 import { LIMITS } from "./limits";
 import {
+  clockTime,
   day,
   flaw,
   hasDoseDays,
@@ -32,7 +33,15 @@ export const routineForm = v.object({
 });
 
 export const medForm = v.pipe(
-  v.object(medFields),
+  v.object({
+    ...medFields,
+    /** Each row has its slot's id, so saving knows which time became which. */
+    times: v.pipe(
+      v.array(v.object({ id: v.string(), time: clockTime })),
+      v.minLength(1, flaw("timeCount")),
+      v.maxLength(LIMITS.medTimes, flaw("timeCount")),
+    ),
+  }),
   v.forward(
     v.partialCheck([["scheduleType"], ["weekdays"]], (med) => hasDoseDays(med), flaw("noWeekday")),
     ["weekdays"],

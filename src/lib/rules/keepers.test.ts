@@ -3,8 +3,9 @@ import * as v from "valibot";
 import { keeperOf } from "@/testing/sample";
 import { World } from "@/testing/world";
 
+import { completionsOf, markKeeperDone, removeCompletion } from "./completions";
 import { keeperForm } from "./forms";
-import { deleteKeeper, dueKeepers, keepersInOrder, markKeeperDone, saveKeeper } from "./keepers";
+import { deleteKeeper, dueKeepers, keepersInOrder, saveKeeper } from "./keepers";
 
 const order = (world: World) =>
   keepersInOrder(world.data.keepers, world.context).map(
@@ -72,4 +73,32 @@ test.each([
     ...fields,
   });
   expect(issues?.[0].message).toBe(flaw);
+});
+
+test("the last-done date is the first of the completions, whatever changes them", () => {
+  const world = new World({ keepers: [keeperOf("Nails", { lastDoneAt: "2026-12-20" })] });
+  const done = (day?: string) =>
+    world.run((data, context) => markKeeperDone(data, "nails", context, day));
+  const remove = (day: string) => world.run((data) => removeCompletion(data, "nails", day));
+  const edit = (lastDoneAt: string | null) =>
+    world.run((data, context) =>
+      saveKeeper(data, "nails", keeperOf("Nails", { lastDoneAt }), context),
+    );
+  for (const [change, days] of [
+    [() => done(), ["2027-01-06", "2026-12-20"]],
+    [() => done("2027-01-02"), ["2027-01-06", "2027-01-02", "2026-12-20"]],
+    [() => done("2027-01-07"), ["2027-01-06", "2027-01-02", "2026-12-20"]],
+    [() => remove("2027-01-06"), ["2027-01-02", "2026-12-20"]],
+    [() => edit("2026-12-30"), ["2026-12-30", "2026-12-20"]],
+    [() => remove("2026-12-30"), ["2026-12-20"]],
+    [() => remove("2026-12-20"), []],
+  ] as const) {
+    change();
+    const [keeper] = world.rows.keepers;
+    expect([keeper!.lastDoneAt, completionsOf(world.data.keeperLogs, keeper!)]).toEqual([
+      days[0] ?? null,
+      days,
+    ]);
+  }
+  expect(world.rows.keeperLogs).toEqual([]);
 });

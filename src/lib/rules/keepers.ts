@@ -1,8 +1,9 @@
 import { afterInterval, daysBetween, isoOf } from "./calendar";
-import { accept, refuse, type Context, type Data, type Outcome, type Today } from "./data";
+import { completionsOf, logsOfKeeper, withCompletions } from "./completions";
+import { refuse, type Context, type Data, type Outcome, type Today } from "./data";
 import type { KeeperForm } from "./forms";
-import type { Keeper, KeeperLog } from "./records";
-import { allRows, memoize, rowById, type Page, type Table } from "./table";
+import type { Keeper } from "./records";
+import { allRows, memoize, rowById, type Table } from "./table";
 import { oneLine } from "./text";
 import { dayAt } from "./zone";
 
@@ -40,34 +41,24 @@ export function keepersInOrder(table: Table<Keeper>, day: Today): DatedKeeper[] 
 export const dueKeepers = (table: Table<Keeper>, day: Today) =>
   keepersInOrder(table, day).filter(({ due }) => due <= day.today);
 
-const keeperIdsOn = memoize((page: Page<KeeperLog>) => new Set(page.map((log) => log?.keeperId)));
-
-/** Latest first. */
-export const completionsOf = (table: Table<KeeperLog>, keeperId: string): KeeperLog[] =>
-  table.pages
-    .filter((page) => keeperIdsOn(page).has(keeperId))
-    .flatMap((page) => page.filter((log): log is KeeperLog => log?.keeperId === keeperId))
-    .sort((a, b) => Number(a.doneAt < b.doneAt) - Number(a.doneAt > b.doneAt));
-
-export function saveKeeper(data: Data, id: string, form: KeeperForm, { now }: Context) {
-  const createdAt = rowById(data.keepers, id)?.createdAt ?? isoOf(now);
-  return accept({ put: { keepers: [{ id, ...form, title: oneLine(form.title), createdAt }] } });
+/** Completions after its last-done date go. The result is how many those are. */
+export function saveKeeper(
+  data: Data,
+  id: string,
+  { lastDoneAt, ...form }: KeeperForm,
+  { now }: Context,
+) {
+  const before = rowById(data.keepers, id) ?? { lastDoneAt: null, createdAt: isoOf(now) };
+  const keeper = { ...before, ...form, id, title: oneLine(form.title) };
+  const all = completionsOf(data.keeperLogs, keeper);
+  const earlier = all.filter((day) => day <= (lastDoneAt ?? ""));
+  const change = withCompletions(data, keeper, lastDoneAt ? [...earlier, lastDoneAt] : []);
+  return { change, result: all.length - earlier.length };
 }
 
 export function deleteKeeper(data: Data, id: string): Outcome<Keeper> {
   const keeper = rowById(data.keepers, id);
   if (!keeper) return refuse("nothingToDo");
-  const keeperLogs = completionsOf(data.keeperLogs, id).map((log) => log.id);
+  const keeperLogs = logsOfKeeper(data.keeperLogs, id).map((log) => log.id);
   return { change: { remove: { keepers: [id], keeperLogs } }, result: keeper };
-}
-
-export function markKeeperDone(data: Data, id: string, { today, newId }: Context): Outcome<Keeper> {
-  const keeper = rowById(data.keepers, id);
-  if (!keeper || keeper.lastDoneAt === today) return refuse("nothingToDo");
-  const logged = completionsOf(data.keeperLogs, id).some((log) => log.doneAt === today);
-  const keeperLogs = logged ? [] : [{ id: newId(), keeperId: id, doneAt: today }];
-  return {
-    change: { put: { keepers: [{ ...keeper, lastDoneAt: today }], keeperLogs } },
-    result: keeper,
-  };
 }

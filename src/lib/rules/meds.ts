@@ -1,64 +1,121 @@
-import { wallClock } from "./calendar";
-import { accept, refuse, type Context, type Data, type Outcome } from "./data";
-import { missingLogs } from "./dose-marks";
-import { activeFrom, dosesOn, isMarked, timesOn, usualTimesOn, type Dose } from "./doses";
+import { daysAround } from "./calendar";
+import { refuse, type Change, type Context, type Data, type Moment, type Outcome } from "./data";
+import { logFor } from "./dose-marks";
+import {
+  comingDoses,
+  dosesOn,
+  dueDose,
+  isMarked,
+  LOOKBACK_DAYS,
+  pastDoses,
+  slotsOf,
+  type MedData,
+} from "./doses";
 import type { MedForm } from "./forms";
+import { moveSlot } from "./moved-time";
 import type { Med } from "./records";
-import { rowById } from "./table";
+import { rowById, withRows } from "./table";
 import { oneLine } from "./text";
-import { instantOf } from "./zone";
+import { nextMinuteAt } from "./zone";
 
-/** Which new time took the place of each dropped dose: in order, or else the nearest. */
-function replacements(dropped: Dose[], added: string[]): [Dose, string | undefined][] {
-  if (dropped.length === added.length) return dropped.map((dose, index) => [dose, added[index]]);
-  const free = [...added];
-  const markedFirst = [...dropped].sort(
-    (a, b) => Number(isMarked(b.log)) - Number(isMarked(a.log)),
-  );
-  return markedFirst.map((dose) => {
-    const gap = (time: string) =>
-      Math.abs(wallClock(dose.date, time) - wallClock(dose.date, dose.time));
-    return [dose, free.sort((a, b) => gap(a) - gap(b)).shift()];
+/** When a time that an edit adds begins. */
+export type AddedFrom = "today" | "tomorrow";
+
+export const activeFrom = ({ now, zone }: Moment): Pick<Med, "activeSince"> => ({
+  activeSince: { at: now, wall: nextMinuteAt(now, zone) },
+});
+
+const daysOf = (med: Pick<Med, "scheduleType" | "weekdays">) =>
+  med.scheduleType === "daily" ? "" : `${med.weekdays}`;
+const timesOf = (form: MedForm) => [...new Set(form.times.map(({ time }) => time))].sort();
+
+/** Each of the form's times, with the slot that it had. Of rows that merge, one that stayed put wins. */
+function pairedTimes(before: Med | undefined, form: MedForm) {
+  const slots = before ? slotsOf(before) : [];
+  if (`${timesOf(form)}` === `${before?.times}`)
+    return slots.map((slot) => ({ time: slot.time, slot }));
+  return timesOf(form).map((time) => {
+    const merged = slots.filter(({ id }) =>
+      form.times.some((row) => row.id === id && row.time === time),
+    );
+    return { time, slot: merged.find((slot) => slot.time === time) ?? merged[0] };
   });
 }
 
-/**
- * Today's dose times after an edit, so that moving a time neither doubles a dose nor hides one.
- * A marked dose stands, and its replacement starts tomorrow. So does a dose that is due, if its
- * replacement has already passed.
- */
-function timesForEditedDay(data: Data, before: Med, form: MedForm, context: Context): string[] {
-  const { today, zone, now } = context;
-  const usual = usualTimesOn(form, today);
-  const doses = dosesOn(data.doseLogs, { ...before, active: true }, [today], context);
-  const dropped = doses.filter((dose) => !usual.includes(dose.time));
-  const added = usual.filter((time) => !timesOn(before, today).includes(time));
-  const times = new Set(usual);
-  for (const [dose, replacement] of replacements(dropped, added)) {
-    const wouldBeLost = replacement && dose.at <= now && instantOf(today, replacement, zone) <= now;
-    if (!isMarked(dose.log) && !wouldBeLost) continue;
-    times.add(dose.time);
-    if (replacement) times.delete(replacement);
-  }
-  return [...times].sort();
-}
-
-const scheduleOf = (med: MedForm) =>
-  JSON.stringify([med.active, med.scheduleType, med.times, med.weekdays]);
-
-export function saveMed(data: Data, id: string, form: MedForm, context: Context): Outcome {
+/** A time added beside one of today's marks may be meant to take its place, so the user is asked. */
+export function addsTimeBesideMark(data: MedData, id: string, form: MedForm, moment: Moment) {
   const before = rowById(data.meds, id);
-  const fields = { id, ...form, name: oneLine(form.name), note: oneLine(form.note) };
-  if (before && scheduleOf(before) === scheduleOf(form)) {
-    return accept({ put: { meds: [{ ...before, ...fields }] } });
+  const hasMark =
+    before &&
+    dosesOn(data.doseLogs, before, [moment.today], moment).some(({ log }) => isMarked(log));
+  return !!hasMark && pairedTimes(before, form).some(({ slot }) => !slot);
+}
+
+export function saveMed(
+  data: MedData,
+  id: string,
+  form: MedForm,
+  addedFrom: AddedFrom,
+  context: Context,
+): { change: Change; result: Med } {
+  const before = rowById(data.meds, id);
+  const fields = {
+    ...form,
+    id,
+    name: oneLine(form.name),
+    note: oneLine(form.note),
+    times: timesOf(form),
+  };
+  const keepsDays = before?.active === form.active && daysOf(before) === daysOf(form);
+  if (keepsDays && `${before.times}` === `${fields.times}`) {
+    const renamed = { ...before, ...fields };
+    return { change: { put: { meds: [renamed] } }, result: renamed };
   }
-  const med: Med = { ...fields, ...activeFrom(context) };
-  if (!before) return accept({ put: { meds: [med] } });
-  const editedDay = { date: context.today, times: timesForEditedDay(data, before, form, context) };
-  // Doses that came due under the old schedule stay doses through their logs.
-  return accept({
-    put: { meds: [{ ...med, editedDay }], doseLogs: missingLogs(data, before, context) },
+
+  // What has come due under the old schedule is logged, and the new one starts from now.
+  const past = (before ? pastDoses(data.doseLogs, before, context) : []).map((dose) =>
+    logFor(dose, context),
+  );
+  const paired = pairedTimes(before, form).map(({ time, slot }) => ({
+    time,
+    slot: slot && { ...slot, carried: keepsDays ? slot.carried : undefined },
+  }));
+  const kept = paired.flatMap(({ slot }) => slot ?? []);
+  const unmoved: Med = {
+    ...fields,
+    ...activeFrom(context),
+    times: kept.map(({ time }) => time),
+    slots: kept,
+  };
+  const doses = dosesOn(
+    withRows(data.doseLogs, past, []),
+    { ...unmoved, active: form.active && !!before?.active },
+    daysAround(context.today, -LOOKBACK_DAYS, 8),
+    context,
+  );
+
+  const notBefore = addedFrom === "tomorrow" ? `${context.today}T23:59` : undefined;
+  const moves = paired.map(({ time, slot }): ReturnType<typeof moveSlot> => {
+    const { id: rowId } = form.times.find((row) => row.time === time)!;
+    if (!slot) return { slot: { id: rowId, time, notBefore, after: notBefore } };
+    return slot.time === time ? { slot } : moveSlot(slot, time, doses, context);
   });
+  const med = { ...unmoved, times: fields.times, slots: moves.map(({ slot }) => slot) };
+  const unlogged = moves.flatMap(({ unlog }) => unlog?.id ?? []);
+  const doseLogs = doses
+    .filter(({ log }) => log && !unlogged.includes(log.id))
+    .map((dose) => logFor(dose, context));
+  return {
+    change: { put: { meds: [med], doseLogs }, remove: { doseLogs: unlogged } },
+    result: med,
+  };
+}
+
+/** The dose that would be due, and the one that would come next, if this form were saved. */
+export function previewMed(data: MedData, id: string, form: MedForm, context: Context) {
+  const { change, result: med } = saveMed(data, id, form, "today", context);
+  const logs = withRows(data.doseLogs, change.put?.doseLogs ?? [], change.remove?.doseLogs ?? []);
+  return { due: dueDose(logs, med, context), next: comingDoses(logs, med, context)[0] };
 }
 
 /** Its logs stay, each with the med's name. */

@@ -1,8 +1,8 @@
 import { keeperOf, routineOf, sparksOf } from "@/testing/sample";
 import { World } from "@/testing/world";
 
+import { markKeeperDone } from "./completions";
 import { isWelcomedBack, recordOpen } from "./days-away";
-import { markKeeperDone } from "./keepers";
 import * as picks from "./one-thing";
 import { deleteRoutine, finishRun, saveRoutine } from "./routines";
 import { topSparks } from "./spark-lists";

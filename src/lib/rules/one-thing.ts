@@ -1,4 +1,5 @@
 import { isoOf } from "./calendar";
+import { markKeeperDone } from "./completions";
 import {
   accept,
   combine,
@@ -9,7 +10,6 @@ import {
   type Outcome,
 } from "./data";
 import { endWelcome } from "./days-away";
-import { markKeeperDone } from "./keepers";
 import { LIMITS } from "./limits";
 import { heldBy, heldSpark, isOwnWords, wordsDone, wordsInInbox } from "./pick-words";
 import type { OneThing, Spark } from "./records";

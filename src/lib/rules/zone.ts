@@ -46,6 +46,10 @@ const wallIsoAt = (instant: number, zone: string) => isoOf(instant + offsetAt(in
 export const dayAt = (instant: number, zone: string) => wallIsoAt(instant, zone).slice(0, 10);
 export const timeAt = (instant: number, zone: string) => wallIsoAt(instant, zone).slice(11, 16);
 
+/** `YYYY-MM-DDTHH:mm` of the first whole minute that is not before this instant. */
+export const nextMinuteAt = (instant: number, zone: string) =>
+  wallIsoAt(instant + MINUTE - 1, zone).slice(0, 16);
+
 /**
  * When the clocks in `zone` show this day and time. A time that daylight saving repeats gives its
  * first occurrence, and one that it skips gives the end of the gap.

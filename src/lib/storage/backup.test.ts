@@ -66,7 +66,10 @@ test("the version 1 backup opens whole, without the old device's notification id
   const app = await importFile(new Phone(), V1);
   const { schemaVersion: _, exportedAt: __, settings, ...tables } = file;
   const doseLogs = file.doseLogs.map((log: object) => ({ ...log, notificationId: null }));
-  expect(rowsOf(app.ledger.data())).toMatchObject({ ...tables, doseLogs });
+  const meds = file.meds.map(({ editedDay, ...med }: Backup["meds"][number]) =>
+    editedDay ? { ...med, slots: [{ after: `${editedDay.date}T23:59` }] } : med,
+  );
+  expect(rowsOf(app.ledger.data())).toMatchObject({ ...tables, meds, doseLogs });
   expect(app.ledger.data().settings.locale).toBe(settings.locale);
 });
 

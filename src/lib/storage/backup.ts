@@ -9,8 +9,8 @@ import {
   type Rows,
   type TableName,
 } from "../rules/data";
-import { activeFrom } from "../rules/doses";
 import { LIMITS, SCHEMA_VERSION } from "../rules/limits";
+import { activeFrom } from "../rules/meds";
 import * as records from "../rules/records";
 import { allRows, groupedBy, tableOf } from "../rules/table";
 import { dayAt, timeAt } from "../rules/zone";

@@ -6,6 +6,7 @@ import { dropTimers, Phone, settle, withFakeClock } from "@/testing/phone";
 import {
   backupOf,
   keeperOf,
+  medFormOf,
   medOf,
   numbered,
   SAMPLE,
@@ -98,7 +99,7 @@ const CHANGES: Record<string, Kind> = {
   tick: { change: (app) => app.routines.tick("laundry-0", true) },
   "finish a run": { change: (app) => app.routines.finish("morning") },
   "start fresh": { change: (app) => app.routines.startFresh("morning") },
-  "save a med": { change: (app) => app.meds.save("iron", medOf("Iron", ["15:00"])) },
+  "save a med": { change: (app) => app.meds.save("iron", medFormOf("Iron", ["15:00"])) },
   "delete a med": { change: (app) => app.meds.remove("iron") },
   "mark a dose": { change: (app) => app.meds.mark(DOSE, "taken") },
   "correct a dose": {

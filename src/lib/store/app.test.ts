@@ -1,7 +1,7 @@
 import { DAY, HOUR } from "@/lib/rules/calendar";
 import { isWelcomedBack } from "@/lib/rules/days-away";
 import { Phone, settle, withFakeClock } from "@/testing/phone";
-import { medOf, SAMPLE, SAMPLE_NOW } from "@/testing/sample";
+import { medFormOf, medOf, SAMPLE, SAMPLE_NOW } from "@/testing/sample";
 
 import type { App } from "./app";
 import { t } from "./language";
@@ -61,7 +61,7 @@ test("with permission denied nothing is scheduled, and granting it schedules all
   phone.local.access.permission = "granted";
   await app.enterFront();
   expect([phone.local.scheduled.size, app.ledger.data().settings.notificationsGranted]).toEqual([
-    21,
+    400,
     true,
   ]);
 });
@@ -70,9 +70,9 @@ test("permission is asked when the first reminder is saved, and not before", asy
   const phone = new Phone();
   phone.local.access.permission = "undetermined";
   const app = await phone.open();
-  await app.meds.save("off", medOf("Off", ["12:00"], { active: false }));
+  await app.meds.save("off", medFormOf("Off", ["12:00"], { active: false }));
   expect(phone.local.access.permission).toBe("undetermined");
-  await app.meds.save("iron", medOf("Iron", ["12:00"]));
+  await app.meds.save("iron", medFormOf("Iron", ["12:00"]));
   await settle();
   expect(phone.local.scheduled.has("dose/iron/2027-01-06/12:00")).toBe(true);
 });

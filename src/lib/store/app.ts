@@ -58,16 +58,22 @@ export function createApp(device: Device) {
     if (link && link !== "/") tappedLink.setState(link);
   }
 
+  /** Unreadable data must not read as "no meds", so then the alarms stay as they are. */
+  async function inBackground(work: () => Promise<void>) {
+    await load();
+    if (ledger.state.getState().phase !== "ready") return;
+    await lifecycle.catchUp();
+    await work();
+  }
+
   device.reminders.listen({
     tapped: open,
-    async changed() {
-      await load();
-      // Unreadable data must not read as "no meds", so the alarms stay as they are.
-      if (ledger.state.getState().phase !== "ready") return;
-      await lifecycle.catchUp();
-      await reminders.sync();
-    },
+    delivered: (fireAt) => inBackground(() => reminders.afterDelivery(fireAt)),
+    dismissed: () => inBackground(reminders.sync),
   });
+  device
+    .onBackgroundWake(() => inBackground(reminders.sync))
+    .catch((error) => device.crashes.report("reminders", error));
   const loaded = load();
   void capture.resume();
 
@@ -88,7 +94,7 @@ export function createApp(device: Device) {
     links: linkActions(device, toasts),
     oneThing: oneThingActions(ledger),
     routines: routineActions(ledger),
-    meds: medActions(ledger, reminders),
+    meds: medActions(ledger, locale, reminders),
     keepers: keeperActions(ledger, reminders),
 
     chooseLanguage: (locale: string) => ledger.act(() => accept({ settings: { locale } })),

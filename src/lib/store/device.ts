@@ -18,6 +18,7 @@ export type Device = {
   otherCopies: OtherCopies;
   copyText(text: string): Promise<boolean>;
   openUrl(url: string): Promise<unknown>;
+  onBackgroundWake(work: () => Promise<void>): Promise<void>;
   now(): number;
   region(): Region;
   newId(): string;

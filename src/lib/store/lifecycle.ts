@@ -1,5 +1,5 @@
 import { recordOpen } from "../rules/days-away";
-import { catchUpDoses } from "../rules/dose-marks";
+import { catchUpDoses } from "../rules/dose-catch-up";
 import { returnDueSparks } from "../rules/later";
 import { returnStrandedWords } from "../rules/one-thing";
 import type { Clock } from "./clock";
@@ -21,6 +21,11 @@ export function createLifecycle(clock: Clock, ledger: Ledger) {
     if (!isInFront) return;
     if (today !== before.today) void ledger.commit(recordOpen);
     void catchUp();
+  });
+
+  // An edit can make a dose due at once.
+  ledger.state.subscribe(({ data }, before) => {
+    if (before.phase === "ready" && data.meds !== before.data.meds) void catchUp();
   });
 
   return {

@@ -1,22 +1,31 @@
 import type { Rule } from "../rules/data";
 import { correctDose, markDose, snoozeDose, type Mark } from "../rules/dose-marks";
-import type { DoseName } from "../rules/doses";
+import { alertsAt, type Dose, type DoseName } from "../rules/doses";
 import type { MedForm } from "../rules/forms";
-import { deleteMed, saveMed } from "../rules/meds";
+import { deleteMed, saveMed, type AddedFrom } from "../rules/meds";
+import { timeAt } from "../rules/zone";
 import { t } from "./language";
 import type { Ledger } from "./ledger";
+import type { Locale } from "./locale";
 import type { ReminderSync } from "./reminder-sync";
 
-export function medActions({ act }: Ledger, reminders: ReminderSync) {
-  const onDose = (rule: Rule, done: Mark | "pending" | "snoozed") =>
+export function medActions({ act, context: now }: Ledger, locale: Locale, reminders: ReminderSync) {
+  const alertTime = (dose: Dose) =>
+    locale.formats.getState().time(timeAt(alertsAt(dose), now().zone));
+  const onDose = (rule: Rule<Dose>, done: Mark | "pending" | "snoozed") =>
     act(rule, {
-      undo: { toast: () => ({ title: t(`dose.done.${done}`) }) },
+      undo: {
+        toast: (dose) => ({
+          title: t(`dose.done.${done}`, { name: dose.med.name, time: alertTime(dose) }),
+          detail: locale.when(dose.date, dose.time),
+        }),
+      },
       failure: t("dose.notRecorded"),
     });
   return {
-    save: (id: string, form: MedForm) =>
+    save: (id: string, form: MedForm, addedFrom: AddedFrom = "today") =>
       reminders.askOnceSaved(
-        act((data, context) => saveMed(data, id, form, context)),
+        act((data, context) => saveMed(data, id, form, addedFrom, context)),
         form.active,
       ),
     remove: (id: string) =>

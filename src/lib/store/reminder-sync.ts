@@ -1,22 +1,17 @@
 import { createStore } from "zustand/vanilla";
 import { shallow } from "zustand/vanilla/shallow";
 
-import type { Access, NoticeOptions } from "../device/reminders";
-import { HOUR } from "../rules/calendar";
+import type { Access } from "../device/reminders";
+import { MINUTE } from "../rules/calendar";
 import { accept, refuse, type Data } from "../rules/data";
 import { withReminder } from "../rules/later";
-import { planReminders, type Alert } from "../rules/reminder-plan";
+import { applyPlan } from "./apply-plan";
 import type { Clock } from "./clock";
 import type { Device } from "./device";
-import { t } from "./language";
 import type { Ledger, SaveResult } from "./ledger";
 import type { Locale } from "./locale";
-import { reminderWords } from "./reminder-words";
 
 export type ReminderStatus = { access: Access | null; shortOfAWeek: boolean; failed: boolean };
-
-/** An inexact alarm may come this late, and is left to come. */
-const LATE_ALARM_MS = HOUR;
 
 const remindedOf = ({ meds, doseLogs, keepers, sparks }: Data) => [
   meds,
@@ -25,7 +20,7 @@ const remindedOf = ({ meds, doseLogs, keepers, sparks }: Data) => [
   ...withReminder.rows(sparks),
 ];
 
-/** Brings the system's notifications in line with the plan, touching only what differs. */
+/** Decides when the plan is applied: one run at a time, and another if anything changed meanwhile. */
 export function createReminderSync(
   { reminders, crashes }: Device,
   ledger: Ledger,
@@ -39,64 +34,12 @@ export function createReminderSync(
   }));
   let running: Promise<void> | null = null;
   let isStale = false;
-  let mustRearm = false;
+  let armed: Set<string> | undefined;
+  let plannedAt = 0;
 
-  /** One reminder that fails must not stop the others. */
-  async function applyPlan(access: Access, failures: unknown[]) {
-    const attempt = <T>(step: Promise<T>) => step.catch((error) => void failures.push(error));
-    await attempt(
-      reminders.nameChannels({ meds: t("tabs.meds"), keepers: t("notice.keepersChannel") }),
-    );
-    const [pending, showing] = await Promise.all([reminders.pending(), reminders.showing()]);
-    // What changed until here is in this plan, and needs no run of its own.
+  function onPlanning() {
     isStale = false;
-    const data = ledger.data();
-    const context = ledger.context();
-    const onTheirWay = pending.filter(
-      ({ fireAt, repeat }) =>
-        !repeat && fireAt <= context.now && context.now - fireAt < LATE_ALARM_MS,
-    );
-    const budget = reminders.capabilities.budget - onTheirWay.length;
-    const plan = planReminders(data, context, { ...reminders.capabilities, budget });
-    status.setState({ shortOfAWeek: plan.shortOfAWeek });
-
-    function optionsFor(alert: Alert): NoticeOptions {
-      const options = {
-        ...reminderWords(locale.formats.getState())(alert),
-        exact: access.exactAlarms,
-      };
-      // iOS holds a trigger as a wall-clock reading, so each is made again in a new zone.
-      return {
-        ...options,
-        stamp: [options.title, options.body, options.exact, context.zone].join("|"),
-      };
-    }
-
-    const stillDue = onTheirWay.filter(({ id }) => plan.mayStay.has(id));
-    const wanted = new Set([...plan.schedule, ...stillDue].map(({ id }) => id));
-    for (const { id } of pending) if (!wanted.has(id)) await attempt(reminders.cancel(id));
-    for (const { id } of showing) if (!plan.mayStay.has(id)) await attempt(reminders.takeDown(id));
-    if (access.permission !== "granted") return;
-
-    for (const alert of plan.show) {
-      const options = optionsFor(alert);
-      const isUp = showing.some(({ id, stamp }) => id === alert.id && stamp === options.stamp);
-      // If a dose was marked meanwhile, the next run decides what to post.
-      const isCurrent = data.doseLogs === ledger.data().doseLogs;
-      if (!isUp && isCurrent) await attempt(reminders.show(alert.id, alert.at, options));
-    }
-
-    const known = new Map(mustRearm ? [] : pending.map((one) => [one.id, one]));
-    mustRearm = false;
-    for (const alert of plan.schedule) {
-      const options = optionsFor(alert);
-      const current = known.get(alert.id);
-      if (current?.stamp === options.stamp && (options.repeat || current.fireAt === alert.at))
-        continue;
-      const result = await attempt(reminders.schedule(alert.id, alert.at, options));
-      // Its time came during this run, so it is now something to show.
-      if (result === "past") isStale = true;
-    }
+    plannedAt = clock.now().now;
   }
 
   async function runOnce() {
@@ -105,7 +48,9 @@ export function createReminderSync(
       const access = await reminders.permissionStatus();
       status.setState({ access });
       clock.refresh();
-      await applyPlan(access, failures);
+      const run = { access, armed, failures, onPlanning, planAgain: sync, isStale: () => isStale };
+      const { shortOfAWeek } = await applyPlan(reminders, ledger, locale, run);
+      status.setState({ shortOfAWeek });
       const notificationsGranted = access.permission === "granted";
       await ledger.commit(({ settings }) =>
         settings.notificationsGranted === notificationsGranted
@@ -131,8 +76,14 @@ export function createReminderSync(
   /** `rearm` sets every alarm again: a force stop clears them and leaves notifee's list as it was. */
   function sync({ rearm = false } = {}) {
     isStale = true;
-    mustRearm ||= rearm;
+    if (rearm) armed = new Set();
     return (running ??= runUntilFresh());
+  }
+
+  /** A plan made since an alarm's time has allowed for it, so one minute's deliveries share a run. */
+  async function afterDelivery(fireAt: number) {
+    const sincePlan = clock.now().now - plannedAt;
+    await (fireAt <= plannedAt && sincePlan >= 0 && sincePlan < MINUTE ? running : sync());
   }
 
   ledger.state.subscribe(({ data }, { data: before }) => {
@@ -143,10 +94,18 @@ export function createReminderSync(
     if (today !== before.today || zone !== before.zone) void sync();
   });
 
+  /** Android 14 has exact alarms off, and only its own settings page can turn them on. */
+  async function askForAccess() {
+    if (status.getState().access?.permission !== "granted") await reminders.requestPermission();
+    const { permission, exactAlarms } = await reminders.permissionStatus();
+    if (permission !== "granted" || exactAlarms || ledger.data().settings.askedExactAlarms) return;
+    await ledger.commit(() => accept({ settings: { askedExactAlarms: true } }));
+    await reminders.openSettings("exactAlarms");
+  }
+
   /** Asked when a reminder is saved, not at first launch. The system limits how often it shows. */
   async function askPermission() {
-    if (status.getState().access?.permission === "granted") return;
-    await reminders.requestPermission().catch((error) => crashes.report("reminders", error));
+    await askForAccess().catch((error) => crashes.report("reminders", error));
     await sync();
   }
 
@@ -157,7 +116,7 @@ export function createReminderSync(
     return outcome;
   }
 
-  return { status, sync, askPermission, askOnceSaved };
+  return { status, sync, afterDelivery, askPermission, askOnceSaved };
 }
 
 export type ReminderSync = ReturnType<typeof createReminderSync>;

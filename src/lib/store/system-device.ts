@@ -4,6 +4,7 @@ import { randomUUID } from "expo-crypto";
 import { Linking } from "react-native";
 
 import { placeholderAds } from "../device/ads";
+import { onBackgroundWake } from "../device/background-wake";
 import { watchConnection } from "../device/connection";
 import { systemFeedback } from "../device/feedback";
 import { otherCopies } from "../device/other-copies";
@@ -24,6 +25,7 @@ export const systemDevice = (): Device => ({
   region: systemRegion,
   newId: randomUUID,
   otherCopies,
+  onBackgroundWake,
   copyText: (text) => setStringAsync(text),
   openUrl: (url) => Linking.openURL(url),
   watchConnection,

@@ -6,6 +6,8 @@ import type { Toast, Toasts } from "./toasts";
 export type UndoOptions<T> = {
   /** Shown with Undo. `total` counts what the changes gathered so far were about. */
   toast: (result: T, total: number) => Toast;
+  /** For a change that only sometimes takes something away. */
+  when?: (result: T) => boolean;
   /** Quick changes of one kind gather under one toast and one Undo. */
   gather?: { kind: string; count: (result: T) => number };
   /** Makes it one of a series of steps, which never gather. Undoing it calls this and offers the one before. */
@@ -60,7 +62,8 @@ export function createUndo({ device, toasts, queue, save }: Deps) {
     });
 
   function offer<T>(inverse: Change, result: T, options: UndoOptions<T>) {
-    const { toast, gather, stepBack } = options;
+    const { toast, when, gather, stepBack } = options;
+    if (when && !when(result)) return present(undefined);
     const at = device.now();
     const isAlike = gather && !stepBack && current?.options.gather?.kind === gather.kind;
     const gathered = isAlike && Math.abs(at - current!.at) <= GATHER_MS ? current : undefined;

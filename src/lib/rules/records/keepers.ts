@@ -11,6 +11,8 @@ export const keeperSchema = v.object({
   lastDoneAt: v.nullable(day),
   reminderTime: v.nullable(clockTime),
   createdAt: instant,
+  /** Earlier last-done dates that were entered in the editor, and so have no log. */
+  enteredDays: v.optional(v.pipe(v.array(day), v.maxLength(1000))),
 });
 
 export const keeperLogSchema = v.object({ id, keeperId: id, doneAt: day });

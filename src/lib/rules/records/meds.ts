@@ -1,5 +1,6 @@
 import * as v from "valibot";
 
+import { isDay, isTime } from "../calendar";
 import { LIMITS } from "../limits";
 import { clockTime, day, filledText, flaw, id, instant, upTo, wholeNumber } from "./fields";
 
@@ -22,11 +23,33 @@ export const medFields = {
 export const hasDoseDays = (med: { scheduleType: string; weekdays: number[] }) =>
   med.scheduleType === "daily" || med.weekdays.length > 0;
 
+/** `YYYY-MM-DDTHH:mm` on the local clock. */
+const wall = v.pipe(
+  v.string(),
+  v.check(
+    (text) => isDay(text.slice(0, 10)) && text[10] === "T" && isTime(text.slice(11)),
+    flaw("notADate"),
+  ),
+);
+
+/** One of a med's times, which keeps its id when it is moved. */
+const slotSchema = v.object({
+  id,
+  time: clockTime,
+  /** It has no dose until this has passed. */
+  after: v.optional(wall),
+  /** The user asked for it to start only after this, however it is moved meanwhile. */
+  notBefore: v.optional(wall),
+  /** One dose that a move has put off the schedule. */
+  carried: v.optional(wall),
+});
+
 export const medSchema = v.pipe(
   v.object({
     id,
     ...medFields,
-    /** The dose times of the day the schedule last changed, which mix the old and the new. */
+    slots: v.optional(v.pipe(v.array(slotSchema), v.maxLength(LIMITS.medTimes))),
+    /** Only in version 1, until it is migrated. */
     editedDay: v.optional(
       v.object({ date: day, times: v.pipe(v.array(clockTime), v.maxLength(24 * 60)) }),
     ),
@@ -49,8 +72,17 @@ export const doseLogSchema = v.object({
   time: v.optional(clockTime),
   medName: v.optional(upTo(LIMITS.medName)),
   snoozeCount: v.optional(wholeNumber(0, LIMITS.snoozes)),
+  snoozedUntil: v.optional(instant),
+  slotId: v.optional(id),
+  /** When the clock was first seen to be well before this mark. */
+  doubtedAt: v.optional(instant),
+  /** Version 1 left this log behind when its dose moved. */
+  replaced: v.optional(v.boolean()),
 });
 
-/** No dose falls before `activeSince`: when the med was last rescheduled, switched on or imported. */
-export type Med = v.InferOutput<typeof medSchema> & { activeSince: { at: number; wall: string } };
+export type Slot = v.InferOutput<typeof slotSchema>;
+export type Med = v.InferOutput<typeof medSchema> & {
+  /** When it was last rescheduled or imported, and where it starts while the clock is before that. */
+  activeSince: { at: number; wall: string; rewoundTo?: string };
+};
 export type DoseLog = v.InferOutput<typeof doseLogSchema> & { date: string; time: string };

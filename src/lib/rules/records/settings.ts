@@ -10,6 +10,7 @@ export const settingsSchema = v.object({
   schemaVersion: v.pipe(v.number(), v.integer()),
   /** The day on which the welcome-back line shows. */
   welcomeOn: v.optional(v.nullable(day), null),
+  askedExactAlarms: v.optional(v.boolean()),
 });
 
 export type Settings = v.InferOutput<typeof settingsSchema>;

@@ -3,6 +3,7 @@ import { SCHEMA_VERSION } from "../../rules/limits";
 import type { Drafts } from "../drafts";
 import { draftForEveryField } from "./draft-for-every-field";
 import { finishPicksOfFinishedSources } from "./finish-picks-of-finished-sources";
+import { timesKeepTheirIdentity } from "./times-keep-their-identity";
 
 /** A pure step towards format `to`. It sees what the steps before it left. */
 export type Migration = {
@@ -12,7 +13,11 @@ export type Migration = {
 };
 
 /** Oldest first. Stored records, the drafts and imported backups all pass through these. */
-const MIGRATIONS: Migration[] = [draftForEveryField, finishPicksOfFinishedSources];
+const MIGRATIONS: Migration[] = [
+  draftForEveryField,
+  finishPicksOfFinishedSources,
+  timesKeepTheirIdentity,
+];
 
 const since = (version: number) => MIGRATIONS.filter(({ to }) => to > version);
 

@@ -22,11 +22,15 @@ const contentsOf = (app: App) => ({
   draft: app.capture.text(),
 });
 
-test("the version 1 snapshot opens whole", async () => {
+test("the version 1 snapshot opens whole, and the time moved that day starts the day after", async () => {
   const settings = { ...recordsV1.settings, schemaVersion: SCHEMA_VERSION };
-  expect(contentsOf(await phoneWith("android", storageV1).start())).toEqual({
+  const meds = recordsV1.meds.map(({ editedDay, ...med }) =>
+    editedDay ? { ...med, slots: [{ time: "15:00", after: "2027-01-06T23:59" }] } : med,
+  );
+  expect(contentsOf(await phoneWith("android", storageV1).start())).toMatchObject({
     ...recordsV1,
     settings,
+    meds,
   });
 });
 

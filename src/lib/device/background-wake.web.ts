@@ -1,0 +1,2 @@
+/** A page does not run once it is closed. */
+export async function onBackgroundWake() {}
