@@ -75,7 +75,7 @@ describe("a picked spark", () => {
     pick(world.goTo("2027-01-10 08:00"), LAUNDRY);
     pick(world.goTo("2027-01-05 08:00"), SPARK);
     world.goTo("2027-01-12 08:00").run(picks.returnStrandedWords);
-    expect([inbox(world), offer(world)]).toEqual([["old"], "Laundry"]);
+    expect(inbox(world)).toEqual(["Laundry", "old"]);
   });
 });
 

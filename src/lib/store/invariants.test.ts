@@ -51,10 +51,8 @@ async function play(platform: Platform, steps: [string, number][]) {
     const { sparks, oneThings, ...others } = rows();
     const waiting = list("inbox");
     await open();
-    expect(rows()).toMatchObject({
-      ...others,
-      oneThings: oneThings.map(({ title, status }) => ({ title, status })),
-    });
+    const picks = oneThings.map(({ title, status }) => expect.objectContaining({ title, status }));
+    expect(rows()).toEqual({ ...others, oneThings: picks, sparks: expect.anything() });
     expect(list("inbox")).toEqual(expect.arrayContaining(waiting));
     expect(sparks).toEqual(expect.arrayContaining([...list("aside"), ...list("sorted")]));
     expect(list("aside").filter(({ backOn }) => backOn && backOn < today())).toEqual([]);
