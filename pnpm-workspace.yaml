@@ -1,9 +1,11 @@
-# `pnpm <script>` installs first, so one command works on a fresh clone.
-verifyDepsBeforeRun: install
-# Gradle finds notifee's Maven repository by its path under node_modules.
-nodeLinker: hoisted
 # None of these scripts is needed, and Bugsnag's downloads a binary.
 ignoredBuiltDependencies:
   - "@bugsnag/cli"
   - esbuild
   - unrs-resolver
+# Gradle finds notifee's Maven repository by its path under node_modules.
+nodeLinker: hoisted
+patchedDependencies:
+  "@react-native-async-storage/async-storage@2.2.0": patches/@react-native-async-storage__async-storage@2.2.0.patch
+# `pnpm <script>` installs first, so one command works on a fresh clone.
+verifyDepsBeforeRun: install

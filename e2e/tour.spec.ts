@@ -68,7 +68,14 @@ for (const colorScheme of ["light", "dark"] as const) {
       await visit(page, { path: "/", press: [() => button(page, "Clear")] });
       await expectAccessible(page, "toast");
       await page.goto("/metadata.json");
-      await page.evaluate(() => localStorage.setItem("daily-do:root", "{"));
+      await page.evaluate(() => localStorage.setItem("daily-do:draft", "{"));
+      await page.goto("/");
+      await expect(page.getByRole("alert")).toHaveText(
+        "Some saved data couldn't be read: unsaved words.",
+      );
+      await expectAccessible(page, "damage");
+      await page.goto("/metadata.json");
+      await page.evaluate(() => localStorage.setItem("daily-do:root", '{"schemaVersion":99}'));
       await page.goto("/");
       await button(page, "Save raw data").waitFor();
       await expectAccessible(page, "recovery");

@@ -86,3 +86,13 @@ test("iOS starts through the scene lifecycle, without which an Xcode 27 build cr
   expect(delegate).toContain("ExpoReactNativeFactoryProvider");
   expect(delegate).not.toContain("UIWindow(frame:");
 });
+
+test("AsyncStorage is patched so that failing to open its database never deletes it", () => {
+  const source = read(
+    "node_modules/@react-native-async-storage/async-storage/android/src/main/java/com/reactnativecommunity/asyncstorage/ReactDatabaseSupplier.java",
+  );
+  expect(/boolean ensureDatabase\(\)[^]*?setMaximumSize/.exec(source)![0]).not.toContain(
+    "deleteDatabase",
+  );
+  expect(source).toContain("DATABASE_VERSION, corrupt -> {})");
+});

@@ -5,6 +5,7 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { COLUMN, themed } from "@/theme";
 
+import { DamageNotice } from "./DamageNotice";
 import { KeyboardFrame } from "./platform/KeyboardFrame";
 import { ToastHost, type ToastMode } from "./ToastHost";
 
@@ -41,6 +42,7 @@ export function Frame({
   return (
     <KeyboardFrame style={[styles.ground, flat && styles.flat]}>
       <View role="main" style={[styles.column, clear]}>
+        {inTabs && isInView && <DamageNotice />}
         {bar}
         <View style={styles.content}>
           {children}

@@ -8,6 +8,7 @@ import { useData, useT } from "@/lib/store";
 export function MedsScreen() {
   const t = useT();
   const meds = useData((data) => allRows(data.meds));
+  const medsLost = useData((data) => data.settings.medsLost);
   return (
     <TabList
       title={t("tabs.meds")}
@@ -15,7 +16,13 @@ export function MedsScreen() {
       banner={<AccessBanner channel="meds" hasReminders={meds.some((med) => med.active)} />}
       rows={meds}
       renderRow={(med) => <MedCard med={med} />}
-      empty={<Empty icon="medkit-outline" title={t("meds.empty")} />}
+      empty={
+        <Empty
+          icon="medkit-outline"
+          title={t("meds.empty")}
+          body={medsLost ? t("damage.meds") : undefined}
+        />
+      }
     />
   );
 }

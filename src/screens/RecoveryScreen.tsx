@@ -2,8 +2,7 @@ import { StyleSheet, View } from "react-native";
 
 import { Button } from "@/components/Button";
 import { MessageFrame } from "@/components/Empty";
-import { LinkRow } from "@/components/LinkRow";
-import { DeleteAllRow, ImportRow } from "@/components/settings/DataControls";
+import { DeleteAllRow, ImportRow, SaveRawRow } from "@/components/settings/DataControls";
 import { useSurfaces } from "@/components/surfaces";
 import { useT } from "@/lib/store";
 import { backupActions } from "@/lib/store/backup-actions";
@@ -18,12 +17,7 @@ export function RecoveryScreen({ cause }: { cause: "unreadable" | "newer" | "inA
     <MessageFrame icon="file-tray-full-outline" {...words}>
       <Button look="solid" label={t("common.tryAgain")} onPress={backupActions().loadAgain} />
       <View style={[surfaces.card, styles.ways]}>
-        <LinkRow
-          icon="share-outline"
-          title={t("recovery.saveRaw")}
-          under={t("recovery.saveRawHint")}
-          onPress={backupActions().saveRawData}
-        />
+        <SaveRawRow />
         {cause === "unreadable" && (
           <>
             <ImportRow />

@@ -2,15 +2,13 @@ import Constants from "expo-constants";
 import { ScrollView, View } from "react-native";
 
 import { hindranceOf, RemedyButton } from "@/components/AccessBanner";
-import { LinkRow } from "@/components/LinkRow";
 import { Page } from "@/components/Page";
-import { DeleteAllRow, ImportRow } from "@/components/settings/DataControls";
+import { DeleteAllRow, ExportRow, ImportRow, SaveRawRow } from "@/components/settings/DataControls";
 import { useSurfaces } from "@/components/surfaces";
 import { Text } from "@/components/Text";
 import { TickRow } from "@/components/TickRow";
 import { SectionTitle, TabTitle } from "@/components/titles";
 import { actions, useData, useReminderStatus, useT } from "@/lib/store";
-import { backupActions } from "@/lib/store/backup-actions";
 import { languageOf, LANGUAGES } from "@/lib/store/language";
 
 function NotificationStatus() {
@@ -67,13 +65,9 @@ export function SettingsScreen() {
         <LanguageChoice />
         <SectionTitle>{t("settings.data")}</SectionTitle>
         <View style={surfaces.card}>
-          <LinkRow
-            icon="share-outline"
-            title={t("backup.export")}
-            under={t("backup.exportHint")}
-            onPress={backupActions().exportBackup}
-          />
+          <ExportRow />
           <ImportRow />
+          <SaveRawRow style={surfaces.ruled} />
           <DeleteAllRow title={t("backup.deleteAll")} />
         </View>
         <SectionTitle>{t("settings.about")}</SectionTitle>

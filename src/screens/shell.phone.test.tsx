@@ -1,7 +1,6 @@
 import { act, fireEvent, screen } from "expo-router/testing-library";
 
 import * as oneThing from "@/lib/rules/one-thing";
-import { ROOT_KEY } from "@/lib/storage/disk";
 import { OS } from "@/testing/notifee-phone";
 import { Phone, withFakeClock } from "@/testing/phone";
 import { SAMPLE } from "@/testing/sample";
@@ -74,10 +73,11 @@ test("a failed read shows recovery, and Try again opens everything", async () =>
   expect(screen.getByTestId("spark-count")).toHaveTextContent(/5 sparks/);
 });
 
-test("damaged data can be replaced by a backup, after a question that says what it holds", async () => {
+test("unreadable data can be replaced by a backup, after a question that says what it holds", async () => {
   const phone = phoneWith();
-  phone.disk.values.set(ROOT_KEY, "{");
+  phone.disk.failReads = true;
   await openApp(phone);
+  phone.disk.failReads = false;
   phone.offerFile(JSON.stringify(SAMPLE));
   await press("Import backup");
   expect(screen.getByText(/7 sparks · 2 routines · 2 meds/)).toBeOnTheScreen();

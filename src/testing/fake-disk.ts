@@ -5,6 +5,12 @@ export type Platform = "android" | "ios" | "web";
 const ANDROID_ROW_BYTES = 2 * 1024 * 1024;
 const ROOM = { android: 256 * 1024 * 1024, ios: Infinity, web: 5_200_000 };
 
+const FULL = {
+  android: "database or disk is full (code 13 SQLITE_FULL)",
+  ios: "Failed to write value.Error Domain=NSCocoaErrorDomain Code=640",
+  web: "Setting the value exceeded the quota.",
+};
+
 export type Fault = "fail" | "kill";
 
 /**
@@ -25,17 +31,24 @@ export class FakeDisk {
   private process = 0;
   private unflushed = new Map<string, string>();
   private used = 0;
+  private room: number;
 
   constructor(
     readonly platform: Platform,
     values: Iterable<[string, string]> = [],
   ) {
     this.values = new Map(values);
+    this.room = ROOM[platform];
     for (const value of this.values.values()) this.used += value.length;
   }
 
   reset(fault: FakeDisk["fault"] = () => undefined) {
     Object.assign(this, { writes: 0, bytesWritten: 0, fault });
+  }
+
+  /** Leaves no room for anything more. */
+  fill() {
+    this.room = this.used;
   }
 
   private store(key: string, value: string | null) {
@@ -52,10 +65,13 @@ export class FakeDisk {
     const fault = this.fault(++this.writes, entries[0]?.[0] ?? "");
     if (fault === "kill") this.isKilled = true;
     if (this.isKilled) return;
-    if (fault === "fail" || this.used + growth > ROOM[this.platform]) {
+    const isFull = growth > 0 && this.used + growth > this.room;
+    if (fault === "fail" || isFull) {
+      // Only short values share the manifest that iOS keeps in memory.
       if (this.platform === "ios")
-        for (const [key, value] of entries) if (value !== null) this.unflushed.set(key, value);
-      throw new Error("The disk refused the write");
+        for (const [key, value] of entries)
+          if (value !== null && (!isFull || value.length <= 1024)) this.unflushed.set(key, value);
+      throw new Error(isFull ? FULL[this.platform] : "The disk refused the write");
     }
     for (const [key, value] of [...this.unflushed, ...entries]) this.store(key, value);
     for (const [, value] of entries) this.bytesWritten += Buffer.byteLength(value ?? "");

@@ -21,7 +21,7 @@ export function RunProgress({ ticked, total }: { ticked: number; total: number }
         {t("routines.progress", { ticked, total })}
       </Text>
       <View style={styles.track}>
-        <View style={[styles.filled, { width: `${(100 * ticked) / total}%` }]} />
+        <View style={[styles.filled, { width: `${(100 * ticked) / (total || 1)}%` }]} />
       </View>
     </View>
   );

@@ -1,13 +1,47 @@
 import { useState } from "react";
 
-import { useT } from "@/lib/store";
+import { dayAt } from "@/lib/rules/zone";
+import { useData, useDay, useT, useWhenWords } from "@/lib/store";
 import { backupActions, type Backup } from "@/lib/store/backup-actions";
 
 import { Confirm } from "../Confirm";
 import { LinkRow } from "../LinkRow";
 import { useSurfaces } from "../surfaces";
+import type { TapProps } from "../Tap";
 
 const COUNTED = ["sparks", "routines", "meds", "doseLogs", "keepers"] as const;
+
+export function ExportRow() {
+  const t = useT();
+  const when = useWhenWords();
+  const { zone } = useDay();
+  const last = useData((data) => data.settings.lastExportAt);
+  return (
+    <LinkRow
+      icon="share-outline"
+      title={t("backup.export")}
+      under={
+        last
+          ? t("backup.lastExport", { when: when(dayAt(Date.parse(last), zone)) })
+          : t("backup.exportHint")
+      }
+      onPress={backupActions().exportBackup}
+    />
+  );
+}
+
+export function SaveRawRow({ style }: Pick<TapProps, "style">) {
+  const t = useT();
+  return (
+    <LinkRow
+      icon="construct-outline"
+      title={t("recovery.saveRaw")}
+      under={t("recovery.saveRawHint")}
+      onPress={backupActions().saveRawData}
+      style={style}
+    />
+  );
+}
 
 /** Checks the whole file, shows what it holds, and asks before it replaces anything. */
 export function ImportRow() {

@@ -111,3 +111,14 @@ test("a fatal report gets one short try, and then the app's own handler runs", a
   await flush(10 * 60_000);
   expect(events()).toMatchObject([{ unhandled: true, exceptions: [{ errorClass: "TypeError" }] }]);
 });
+
+test("if Bugsnag cannot start, reports stay on the device and the app goes on", () => {
+  jest.isolateModules(() => {
+    jest.doMock("@bugsnag/expo", () => JSON.parse("{"));
+    const crashes = jest
+      .requireActual<typeof import("./system-crash-reports")>("./system-crash-reports")
+      .createSystemCrashReports("key");
+    crashes.report("save", new Error());
+    expect(crashes).toMatchObject({ reports: [{ code: "save" }] });
+  });
+});

@@ -67,11 +67,7 @@ async function sendOnce(url: string, { apiKey, notifier, events }: Payload) {
   }
 }
 
-export function createSystemCrashReports(
-  apiKey = process.env.EXPO_PUBLIC_BUGSNAG_API_KEY,
-  endpoint = process.env.EXPO_PUBLIC_BUGSNAG_ENDPOINT,
-): CrashReports {
-  if (!apiKey) return createLocalCrashReports();
+function startBugsnag(apiKey: string, endpoint: string | undefined): CrashReports {
   // eslint-disable-next-line @typescript-eslint/no-require-imports -- with no key it never loads
   const Bugsnag = require("@bugsnag/expo") as typeof import("@bugsnag/expo").default;
   const client = Bugsnag.createClient({
@@ -94,4 +90,16 @@ export function createSystemCrashReports(
       client.notify(error as Error, (event) => event.addMetadata("report", { code })),
     setScreen: (name) => client.setContext(name),
   };
+}
+
+export function createSystemCrashReports(
+  apiKey = process.env.EXPO_PUBLIC_BUGSNAG_API_KEY,
+  endpoint = process.env.EXPO_PUBLIC_BUGSNAG_ENDPOINT,
+): CrashReports {
+  try {
+    if (apiKey) return startBugsnag(apiKey, endpoint);
+  } catch {
+    // The app must start whether or not its crash reports can.
+  }
+  return createLocalCrashReports();
 }

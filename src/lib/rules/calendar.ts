@@ -54,3 +54,27 @@ function monthHasDay(text: string) {
 export const isTime = (text: string) => /^([01]\d|2[0-3]):[0-5]\d$/.test(text);
 export const isDay = (text: string) => DAY_SHAPE.test(text) && monthHasDay(text);
 export const isInstant = (text: string) => INSTANT_SHAPE.test(text) && monthHasDay(text);
+
+const ANY_ISO =
+  /^(\d{4})-?(\d\d)-?(\d\d)[T ](\d\d):?(\d\d)(?::?(\d\d)(?:[.,](\d+))?)? ?(?:Z|UTC|([+-]\d\d):?(\d\d)?)$/i;
+
+/** Any ISO spelling of an instant with its zone, as the one that every engine reads. */
+export const usualSpelling = (text: string) =>
+  INSTANT_SHAPE.test(text)
+    ? text
+    : text.replace(
+        ANY_ISO,
+        (
+          _,
+          year,
+          month,
+          date,
+          hour,
+          minute,
+          second = "00",
+          fraction = "0",
+          hours = "+00",
+          minutes = "00",
+        ) =>
+          `${year}-${month}-${date}T${hour}:${minute}:${second}.${fraction.padEnd(3, "0").slice(0, 3)}${hours}:${minutes}`,
+      );

@@ -23,6 +23,18 @@ function zoneNamed(timeZone: string): Zone {
   return zone;
 }
 
+const FIXED = "minutes east: ";
+
+/** The zone, or if `Intl` does not know it, one that keeps the offset that the device has now. */
+export function usableZone(zone: string, now: number) {
+  try {
+    zoneNamed(zone);
+    return zone;
+  } catch {
+    return FIXED + -new Date(now).getTimezoneOffset();
+  }
+}
+
 function lookUpOffset({ format }: Zone, instant: number) {
   const [month, date, year, hour, minute] = format.format(instant).match(/\d+/g)!.map(Number);
   const wall = Date.UTC(year!, month! - 1, date, hour! % 24, minute);
@@ -31,6 +43,7 @@ function lookUpOffset({ format }: Zone, instant: number) {
 
 /** Asking `Intl` is slow, so it is asked twice a day, and more only on the day the clocks change. */
 function offsetAt(instant: number, timeZone: string) {
+  if (timeZone.startsWith(FIXED)) return Number(timeZone.slice(FIXED.length)) * MINUTE;
   const zone = zoneNamed(timeZone);
   const atMidnight = (day: number) => {
     const known = zone.offsetsAtUtcMidnight;

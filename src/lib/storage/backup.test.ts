@@ -201,3 +201,47 @@ test("deleting all data leaves no word on the disk, and no notification, undo or
     [],
   ]);
 });
+
+test.each([
+  "2027-01-02 09:00:00Z",
+  "2027-01-02T10:00:00+0100",
+  "2027-01-02T04:00-05",
+  "20270102T090000z",
+  "2027-01-02 14:30:00,000000 +05:30",
+])("an instant written %s is imported", (createdAt) => {
+  const { sparks } = readBackup(bytes(fileOf({ sparks: [{ ...spark, createdAt }] })));
+  expect(Date.parse(sparks[0]!.createdAt)).toBe(Date.UTC(2027, 0, 2, 9));
+  expect(() =>
+    readBackup(bytes(fileOf({ sparks: [{ ...spark, createdAt: "2027-01-02 09:00:00" }] }))),
+  ).toThrow("impossibleDate");
+});
+
+test("the half-typed spark travels in the backup, once, and the export is noted", async () => {
+  const phone = new Phone();
+  const app = await phone.open();
+  app.capture.type("renew libr");
+  await backupActions(app).exportBackup();
+  expect(app.ledger.data().settings.lastExportAt).toBe(new Date().toISOString());
+  const file = phone.savedFiles[0]!.text;
+  for (const one of [new Phone(), phone])
+    expect((await importFile(one, file)).capture.text()).toBe("renew libr");
+});
+
+test("Delete all data keeps the language, and says that all is deleted only when it is", async () => {
+  for (let nth = 1, writes = 1; nth <= writes + 1; nth++) {
+    const phone = new Phone().holding({
+      ...SAMPLE,
+      settings: { ...SAMPLE.settings, locale: "en" },
+    });
+    const app = await phone.open();
+    app.capture.type("half a thought");
+    await settle();
+    phone.disk.reset((write) => (write >= nth ? "fail" : undefined));
+    await backupActions(app).deleteEverything();
+    writes = phone.disk.writes;
+    const isGone = !/thought|fern/.test([...phone.disk.values.values()].join());
+    if (app.toasts.state.getState()?.title === "All data deleted") expect(isGone).toBe(true);
+    else expect(nth).toBeLessThanOrEqual(writes);
+    expect(app.ledger.data().settings.locale).toBe("en");
+  }
+});

@@ -14,7 +14,9 @@ import { activeFrom } from "../rules/meds";
 import * as records from "../rules/records";
 import { allRows, groupedBy, tableOf } from "../rules/table";
 import { dayAt, timeAt } from "../rules/zone";
+import { MOST_KEPT } from "./drafts";
 import { migrateData } from "./migrations";
+import { backupFromRaw, isRawData } from "./raw-data";
 
 const backupSchema = v.object({
   schemaVersion: v.pipe(v.number(), v.integer(), v.minValue(1)),
@@ -28,6 +30,8 @@ const backupSchema = v.object({
   keepers: v.array(records.keeperSchema),
   keeperLogs: v.array(records.keeperLogSchema),
   settings: records.settingsSchema,
+  /** The half-typed spark. */
+  draft: v.optional(v.string()),
 });
 
 export type Backup = v.InferOutput<typeof backupSchema>;
@@ -58,7 +62,7 @@ export class BackupError extends Error {
 }
 
 /** One record a line, oldest first, so that the file is easy to read and to compare. */
-export function writeBackup(data: Data, now: number): string {
+export function writeBackup(data: Data, now: number, draft = ""): string {
   const rowsOf = (name: TableName): readonly object[] =>
     name === "meds"
       ? allRows(data.meds).map(({ activeSince: _, ...med }) => med)
@@ -66,7 +70,7 @@ export function writeBackup(data: Data, now: number): string {
   const tables = TABLE_NAMES.map(
     (name) => `"${name}": [${rowsOf(name).map((row) => `\n${JSON.stringify(row)}`)}\n]`,
   );
-  const head = `"schemaVersion": ${SCHEMA_VERSION},\n"exportedAt": "${isoOf(now)}"`;
+  const head = `"schemaVersion": ${SCHEMA_VERSION},\n"exportedAt": "${isoOf(now)}",\n"draft": ${JSON.stringify(draft.slice(0, MOST_KEPT))}`;
   return `{\n${[head, ...tables, `"settings": ${JSON.stringify(data.settings)}`].join(",\n")}\n}\n`;
 }
 
@@ -112,8 +116,9 @@ function checkAcrossRecords(backup: Backup) {
   checkDistinct(running, "duplicate", (at) => `routineRuns[${at}].routineId`);
   const steps = groupedBy(backup.routineSteps, (step) => step.routineId);
   backup.routines.forEach(({ id }, at) => {
-    const count = steps.get(id)?.length ?? 0;
-    if (count < 1 || count > LIMITS.steps) throw new BackupError("stepCount", `routines[${at}]`);
+    // Damage can leave a routine with no steps.
+    if ((steps.get(id)?.length ?? 0) > LIMITS.steps)
+      throw new BackupError("stepCount", `routines[${at}]`);
   });
 }
 
@@ -121,7 +126,12 @@ function checkAcrossRecords(backup: Backup) {
 export function readBackup(bytes: Uint8Array): Backup {
   const text = orFault("notUtf8", () => new TextDecoder("utf-8", { fatal: true }).decode(bytes));
   if (text.trim() === "") throw new BackupError("empty");
-  const json = orFault<unknown>("notJson", () => JSON.parse(text));
+  const file = orFault<unknown>("notJson", () => JSON.parse(text));
+  const json = isRawData(file)
+    ? orFault("newer", () =>
+        backupFromRaw(file, (name, row) => v.is(backupSchema.entries[name].item, row)),
+      )
+    : file;
   if (!v.is(v.object({ schemaVersion: v.unknown() }), json)) throw new BackupError("foreign");
   if (Number(json.schemaVersion) > SCHEMA_VERSION) throw new BackupError("newer");
   const result = v.safeParse(backupSchema, json, { abortEarly: true });
@@ -149,6 +159,7 @@ export function dataFromBackup(backup: Backup, current: Data, context: Context):
     ...current.settings,
     locale: backup.settings.locale,
     lastOpenedAt: isoOf(now),
+    medsLost: undefined,
   });
   return migrateData(data, backup.schemaVersion, context);
 }

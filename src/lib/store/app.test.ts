@@ -76,3 +76,25 @@ test("permission is asked when the first reminder is saved, and not before", asy
   await settle();
   expect(phone.local.scheduled.has("dose/iron/2027-01-06/12:00")).toBe(true);
 });
+
+test("a time zone that Intl does not know gives way to the device's present offset", async () => {
+  const offset = jest.spyOn(Date.prototype, "getTimezoneOffset").mockReturnValue(-330);
+  const phone = new Phone().holding(SAMPLE);
+  phone.region = { ...phone.region, zone: "Asia/Nowhere" };
+  await phone.open();
+  expect(phone.local.scheduled.get("dose/vitamin-d/2027-01-06/21:00")?.fireAt).toBe(
+    Date.parse("2027-01-06T21:00+05:30"),
+  );
+  offset.mockRestore();
+});
+
+test("a rule that throws is a failed save, and the next change works", async () => {
+  const phone = new Phone().holding(SAMPLE);
+  const app = await phone.open();
+  expect(await app.ledger.act(() => JSON.parse("{"))).toEqual({ saved: false, why: "saveFailed" });
+  expect([app.toasts.state.getState()?.title, phone.crashes.reports.length]).toEqual([
+    "Couldn't save, try again",
+    1,
+  ]);
+  expect(await app.sparks.release(["spark-0"], "done")).toMatchObject({ saved: true });
+});

@@ -1,9 +1,11 @@
 import { createStore } from "zustand/vanilla";
 
 import { accept } from "../rules/data";
-import { createWriter } from "../storage/disk";
+import { createWriter } from "../storage/writer";
+import { sayMedsUnreadable } from "./apply-plan";
 import { createCapture } from "./capture";
 import { createClock } from "./clock";
+import { createDamageNotice } from "./damage";
 import type { Device } from "./device";
 import { createDrafts } from "./drafts";
 import { keeperActions } from "./keeper-actions";
@@ -29,11 +31,14 @@ export function createApp(device: Device) {
   const lifecycle = createLifecycle(clock, ledger);
   const drafts = createDrafts(device.disk, writer, ledger, toasts);
   const capture = createCapture(device, drafts, ledger);
+  const damage = createDamageNotice(ledger);
   const reminders = createReminderSync(device, ledger, clock, locale);
   /** The route of a tapped notification, until the router takes it. */
   const tappedLink = createStore<string | null>(() => null);
   let turn: Promise<void> | undefined;
   let hasBeenInFront = false;
+
+  const reportFault = (error: unknown) => device.crashes.report("reminders", error);
 
   /** Words that came with a link belong in the field of the copy that is running. */
   async function standBy() {
@@ -48,7 +53,7 @@ export function createApp(device: Device) {
   const load = () =>
     ledger.load(async () => {
       await (turn ??= device.otherCopies.waitForTurn(standBy, capture.offer));
-      await drafts.load();
+      return drafts.load();
     });
 
   function open(link: string | undefined) {
@@ -61,7 +66,8 @@ export function createApp(device: Device) {
   /** Unreadable data must not read as "no meds", so then the alarms stay as they are. */
   async function inBackground(work: () => Promise<void>) {
     await load();
-    if (ledger.state.getState().phase !== "ready") return;
+    if (ledger.state.getState().phase !== "ready")
+      return sayMedsUnreadable(device.reminders, device.now()).catch(reportFault);
     await lifecycle.catchUp();
     await work();
   }
@@ -71,9 +77,7 @@ export function createApp(device: Device) {
     delivered: (fireAt) => inBackground(() => reminders.afterDelivery(fireAt)),
     dismissed: () => inBackground(reminders.sync),
   });
-  device
-    .onBackgroundWake(() => inBackground(reminders.sync))
-    .catch((error) => device.crashes.report("reminders", error));
+  device.onBackgroundWake(() => inBackground(reminders.sync)).catch(reportFault);
   const loaded = load();
   void capture.resume();
 
@@ -82,6 +86,7 @@ export function createApp(device: Device) {
     ledger,
     toasts,
     drafts,
+    damage,
     capture,
     catchUp: lifecycle.catchUp,
     clock,
@@ -108,12 +113,13 @@ export function createApp(device: Device) {
     async enterFront() {
       const isColdStart = !hasBeenInFront;
       hasBeenInFront = true;
-      if (isColdStart)
-        device.reminders
-          .launchLink()
-          .then(open, (error) => device.crashes.report("reminders", error));
+      if (isColdStart) device.reminders.launchLink().then(open, reportFault);
       locale.refresh();
-      await Promise.all([lifecycle.enterFront(), reminders.sync({ rearm: isColdStart })]);
+      await Promise.all([
+        lifecycle.enterFront(),
+        damage.tell(),
+        reminders.sync({ rearm: isColdStart }),
+      ]);
     },
 
     leaveFront() {

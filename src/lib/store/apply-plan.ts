@@ -1,6 +1,7 @@
 import type { Access, NoticeOptions, Reminders } from "../device/reminders";
 import { DAY } from "../rules/calendar";
 import { planReminders, type Alert } from "../rules/reminder-plan";
+import { allRows } from "../rules/table";
 import { t } from "./language";
 import type { Ledger } from "./ledger";
 import type { Locale } from "./locale";
@@ -17,6 +18,19 @@ type Run = {
   armed: Set<string> | undefined;
   failures: unknown[];
 };
+
+const UNREADABLE = "meds-unreadable";
+
+/** For when the app, running in the background, cannot read the meds. */
+export const sayMedsUnreadable = (reminders: Reminders, now: number) =>
+  reminders.show(UNREADABLE, now, {
+    channel: "meds",
+    title: t("notice.openAppTitle"),
+    body: t("notice.unreadable"),
+    link: "/",
+    exact: false,
+    stamp: UNREADABLE,
+  });
 
 /** Brings the system's notifications in line with the plan, touching only what differs. */
 export async function applyPlan(reminders: Reminders, ledger: Ledger, locale: Locale, run: Run) {
@@ -35,9 +49,17 @@ export async function applyPlan(reminders: Reminders, ledger: Ledger, locale: Lo
   const late = pending.filter(
     ({ fireAt, repeat }) => !repeat && fireAt <= context.now && context.now - fireAt < DAY,
   );
+  const { meds, settings } = ledger.data();
+  const isOfLostMed = ({ id }: { id: string }) =>
+    !!settings.medsLost &&
+    /^(dose|repeat|open-app)/.test(id) &&
+    !allRows(meds).some((med) => id.includes(`/${med.id}/`));
   const plan = planReminders(ledger.data(), context, {
     ...capabilities,
-    budget: capabilities.budget - late.length,
+    budget: Math.max(
+      1,
+      capabilities.budget - new Set([...late, ...pending.filter(isOfLostMed)]).size,
+    ),
   });
 
   function optionsFor(alert: Alert): NoticeOptions {
@@ -51,10 +73,15 @@ export async function applyPlan(reminders: Reminders, ledger: Ledger, locale: Lo
   const wanted = new Set(
     [...plan.schedule, ...late.filter(({ id }) => plan.mayFire.has(id))].map(({ id }) => id),
   );
-  const unwanted = pending.filter(({ id }) => !wanted.has(id)).sort((a, b) => a.fireAt - b.fireAt);
-  for (const { id } of showing) if (!plan.mayStay.has(id)) await attempt(reminders.takeDown(id));
+  const unwanted = pending.filter((one) => !wanted.has(one.id) && !isOfLostMed(one));
+  const mustTell = !!settings.damage?.includes("meds");
+  const stale = showing.filter(
+    (one) => !plan.mayStay.has(one.id) && !isOfLostMed(one) && !(mustTell && one.id === UNREADABLE),
+  );
+  for (const { id } of stale) await attempt(reminders.takeDown(id));
   if (unwanted.length) await attempt(reminders.cancel(...unwanted.map(({ id }) => id)));
   if (access.permission !== "granted") return plan;
+  if (mustTell) await attempt(sayMedsUnreadable(reminders, context.now));
 
   for (const alert of capabilities.persistence === "ongoing" ? plan.current : []) {
     const options = optionsFor(alert);

@@ -1,5 +1,7 @@
-import { emptyData } from "../rules/data";
+import { isoOf } from "../rules/calendar";
+import { accept, applyChange, emptyData } from "../rules/data";
 import { LIMITS } from "../rules/limits";
+import { stacked } from "../rules/text";
 import {
   BackupError,
   checkBackupSize,
@@ -8,7 +10,8 @@ import {
   writeBackup,
   type Backup,
 } from "../storage/backup";
-import { rawContents } from "../storage/disk";
+import { rawContents } from "../storage/raw-data";
+import { isFull } from "../storage/reserve";
 import type { App } from "./app";
 import { t } from "./language";
 import { app } from "./running";
@@ -26,18 +29,45 @@ export function backupActions({
   load,
   catchUp,
 }: App = app) {
+  function faultWords(error: unknown) {
+    const { fault, where } =
+      error instanceof BackupError ? error : ({ fault: "unreadable", where: "" } as const);
+    return t(`backup.fault.${fault}`, {
+      where,
+      megabytes: LIMITS.backupMegabytes,
+      steps: LIMITS.steps,
+    });
+  }
+
   async function saveFile(name: string, contents: (now: number) => string | Promise<string>) {
     try {
       const { now, today } = ledger.context();
       await device.files.save(`daily-do-${name}-${today}.json`, await contents(now));
+      return true;
     } catch (error) {
       device.crashes.report("export", error);
-      toasts.show({ title: t("backup.notExported"), isError: true });
+      const detail =
+        error instanceof BackupError
+          ? faultWords(error)
+          : isFull(error)
+            ? t("toast.full")
+            : undefined;
+      toasts.show({ title: t("backup.notExported"), detail, isError: true });
+      return false;
     }
   }
 
   return {
-    exportBackup: () => saveFile("backup", (now) => writeBackup(ledger.data(), now)),
+    async exportBackup() {
+      const isSaved = await saveFile("backup", (now) => {
+        const text = writeBackup(ledger.data(), now, capture.text());
+        checkBackupSize(new TextEncoder().encode(text).length);
+        return text;
+      });
+      if (isSaved)
+        await ledger.commit((_, { now }) => accept({ settings: { lastExportAt: isoOf(now) } }));
+    },
+
     saveRawData: () => saveFile("raw-data", () => rawContents(device.disk)),
 
     async loadAgain() {
@@ -55,14 +85,7 @@ export function backupActions({
         return readBackup(await file.read());
       } catch (error) {
         device.crashes.report("import", error);
-        const { fault, where } =
-          error instanceof BackupError ? error : ({ fault: "unreadable", where: "" } as const);
-        const detail = t(`backup.fault.${fault}`, {
-          where,
-          megabytes: LIMITS.backupMegabytes,
-          steps: LIMITS.steps,
-        });
-        toasts.show({ title: t("backup.notImported"), detail, isError: true });
+        toasts.show({ title: t("backup.notImported"), detail: faultWords(error), isError: true });
         return null;
       }
     },
@@ -70,8 +93,8 @@ export function backupActions({
     async importBackup(backup: Backup) {
       if (!(await ledger.replace((current, context) => dataFromBackup(backup, current, context))))
         return;
-      // From the recovery screen, the draft may not have been read yet.
-      await drafts.load().then(capture.resume, drafts.clear);
+      const { draft = "" } = backup;
+      if (!capture.text().includes(draft)) capture.type(stacked(draft, capture.text()));
       await catchUp();
       toasts.show({ title: t("backup.imported") });
       const reminds =
@@ -80,9 +103,13 @@ export function backupActions({
     },
 
     async deleteEverything() {
-      if (!(await ledger.replace((_, { now }) => emptyData(now)))) return;
+      const isEmptied = await ledger.replace(({ settings: { locale } }, { now }) =>
+        applyChange(emptyData(now), { settings: { locale } }),
+      );
+      if (!isEmptied) return;
       const steps = await Promise.allSettled([
         drafts.clear(),
+        ledger.purge(),
         device.reminders.cancelAll(),
         device.files.clearCopies(),
       ]);

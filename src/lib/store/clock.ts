@@ -3,11 +3,16 @@ import { shallow } from "zustand/vanilla/shallow";
 
 import { MINUTE } from "../rules/calendar";
 import { momentAt } from "../rules/data";
+import { usableZone } from "../rules/zone";
 import type { Device } from "./device";
 
 /** The one source of the time and the zone. */
 export function createClock(device: Device) {
-  const read = () => momentAt(Math.floor(device.now() / MINUTE) * MINUTE, device.region().zone);
+  const read = () =>
+    momentAt(
+      Math.floor(device.now() / MINUTE) * MINUTE,
+      usableZone(device.region().zone, device.now()),
+    );
   /** To the minute, since midnight and every dose time fall on one. */
   const minute = createStore(read);
   let timer: ReturnType<typeof setTimeout> | undefined;

@@ -1,8 +1,9 @@
 import { createStore } from "zustand/vanilla";
 
-import { stacked } from "../rules/text";
-import type { Disk, Writer } from "../storage/disk";
-import { createDraftWriter, NO_DRAFTS, readDrafts, type Drafts } from "../storage/drafts";
+import type { Disk } from "../storage/disk";
+import { createDraftStorage, joinDrafts, NO_DRAFTS, type Drafts } from "../storage/drafts";
+import { isFull } from "../storage/reserve";
+import type { Writer } from "../storage/writer";
 import { t } from "./language";
 import type { Ledger } from "./ledger";
 import type { Toasts } from "./toasts";
@@ -10,9 +11,10 @@ import type { Toasts } from "./toasts";
 /** Unsaved words, for every field in the app. Each change is written at once, so a kill loses none. */
 export function createDrafts(disk: Disk, writer: Writer, ledger: Ledger, toasts: Toasts) {
   const state = createStore(() => NO_DRAFTS);
-  const write = createDraftWriter(disk, writer, state.getState);
+  const storage = createDraftStorage(disk, writer, state.getState);
   let isRead = false;
   let isUnwritten = false;
+  let hasWarned = false;
 
   /** Rejects if the write fails. That loses nothing while the app lives, and it is tried again. */
   async function flush() {
@@ -20,9 +22,13 @@ export function createDrafts(disk: Disk, writer: Writer, ledger: Ledger, toasts:
     // Stored drafts must be read, and joined, before anything replaces them.
     if (!isRead) return;
     try {
-      await write();
+      await storage.write();
+      hasWarned = false;
     } catch (error) {
       isUnwritten = true;
+      if (isFull(error) && !hasWarned)
+        toasts.show({ title: t("toast.draftNotKept"), detail: t("toast.full"), isError: true });
+      hasWarned = isFull(error);
       throw error;
     }
   }
@@ -42,24 +48,21 @@ export function createDrafts(disk: Disk, writer: Writer, ledger: Ledger, toasts:
       update(() => ({ fields: draft === undefined ? others : { ...others, [place]: draft } }));
   }
 
+  /** Says whether they were damaged. */
   async function load() {
-    if (isRead) return;
-    const stored = await readDrafts(disk);
-    state.setState(({ fields, submitted }) => ({
-      fields: {
-        ...stored.fields,
-        ...fields,
-        capture: stacked(stored.fields.capture, fields.capture),
-      },
-      submitted: [...stored.submitted, ...submitted],
-    }));
+    if (isRead) return false;
+    const { drafts, isDamaged } = await storage.read();
+    state.setState((typed) => joinDrafts(drafts, typed));
     isRead = true;
+    isUnwritten ||= isDamaged;
     void retry();
+    return isDamaged;
   }
 
   /** Also gives up on stored drafts that could not be read. */
   function clear() {
     isRead = true;
+    storage.giveUpUnread();
     state.setState(NO_DRAFTS);
     return flush();
   }

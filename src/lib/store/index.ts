@@ -59,3 +59,5 @@ export const useHasDraft = (place: string) =>
   useStore(app.drafts.state, ({ fields }) => place in fields);
 export const draftIn = <T>(place: string) =>
   app.drafts.state.getState().fields[place] as T | undefined;
+
+export const useDamage = () => useStore(app.damage.state);

@@ -10,10 +10,13 @@ import {
   type Rule,
 } from "../rules/data";
 import { followSources } from "../rules/follow-sources";
+import { countAllSparks } from "../rules/spark-lists";
+import { stacked } from "../rules/text";
 import { createDatabase } from "../storage/database";
-import { createQueue, type Writer } from "../storage/disk";
-import { NewerDataError } from "../storage/layout";
 import { migrateData } from "../storage/migrations";
+import { NewerDataError } from "../storage/read";
+import { isFull } from "../storage/reserve";
+import { createQueue, type Writer } from "../storage/writer";
 import type { Clock } from "./clock";
 import type { Device } from "./device";
 import { t } from "./language";
@@ -43,32 +46,55 @@ export function createLedger(device: Device, writer: Writer, toasts: Toasts, clo
   const data = () => state.getState().data;
   const context = (): Context => ({ ...clock.now(), newId: device.newId });
 
-  /** `prepare` must succeed too before anything is written. The next save writes any upgrade. */
-  const load = (prepare: () => Promise<void>) =>
+  /**
+   * `prepare` must succeed too before anything is written, and says whether the drafts were
+   * damaged. The next save writes any upgrade or repair.
+   */
+  const load = (prepare: () => Promise<boolean>) =>
     queue(async () => {
       if (state.getState().phase === "ready") return;
       try {
-        await prepare();
-        const stored = await database.load(data());
-        const upgraded = migrateData(stored, stored.settings.schemaVersion, context());
-        state.setState({ phase: "ready", data: upgraded });
+        const lostDrafts = await prepare();
+        const { data: stored, damaged, lost } = await database.load(data());
+        const { damage: untold, medsLost, schemaVersion } = stored.settings;
+        const damage = [
+          ...new Set([...(untold ?? []), ...lost, ...(lostDrafts ? (["drafts"] as const) : [])]),
+        ];
+        const settings =
+          damage.length + damaged.length
+            ? { damage, medsLost: medsLost || lost.includes("meds") }
+            : undefined;
+        state.setState({
+          phase: "ready",
+          data: applyChange(migrateData(stored, schemaVersion, context()), { settings }),
+        });
       } catch (error) {
         device.crashes.report("load", error);
-        state.setState({ phase: error instanceof NewerDataError ? "newer" : "unreadable" });
+        const settings = { locale: (await database.chosenLanguage()) ?? "system" };
+        state.setState({
+          phase: error instanceof NewerDataError ? "newer" : "unreadable",
+          data: applyChange(data(), { settings }),
+        });
       }
     });
 
   /** With no `failure` for its toast, a failed save is only reported. */
+  function fail(error: unknown, failure?: Partial<Toast>) {
+    device.crashes.report("save", error);
+    const detail = stacked(failure?.detail, isFull(error) ? t("toast.full") : "") || undefined;
+    if (failure) toasts.show({ title: t("toast.notSaved"), isError: true, ...failure, detail });
+    return false;
+  }
+
   async function save(next: () => Data | Promise<Data>, failure?: Partial<Toast>) {
     try {
       const saved = await next();
-      await database.save(saved);
+      // New sparks can wait in the field for room. Sorting, deleting and doses cannot.
+      await database.save(saved, countAllSparks(saved.sparks) > countAllSparks(data().sparks));
       state.setState({ phase: "ready", data: saved });
       return true;
     } catch (error) {
-      device.crashes.report("save", error);
-      if (failure) toasts.show({ title: t("toast.notSaved"), isError: true, ...failure });
-      return false;
+      return fail(error, failure);
     }
   }
 
@@ -94,6 +120,9 @@ export function createLedger(device: Device, writer: Writer, toasts: Toasts, clo
           else undo.end();
         }
         return { saved: true, result };
+      }).catch((error): SaveResult<T> => {
+        fail(error, byUser && { detail: byUser.failure });
+        return { saved: false, why: "saveFailed" };
       }),
     );
 
@@ -113,7 +142,18 @@ export function createLedger(device: Device, writer: Writer, toasts: Toasts, clo
       return true;
     });
 
-  return { state, ready, data, context, load, act, commit, replace, endUndo: undo.end };
+  return {
+    state,
+    ready,
+    data,
+    context,
+    load,
+    act,
+    commit,
+    replace,
+    endUndo: undo.end,
+    purge: database.purge,
+  };
 }
 
 export type Ledger = ReturnType<typeof createLedger>;

@@ -1,4 +1,4 @@
-import type { Rule } from "../rules/data";
+import { accept, combine, type Rule } from "../rules/data";
 import { correctDose, markDose, snoozeDose, type Mark } from "../rules/dose-marks";
 import { alertsAt, type Dose, type DoseName } from "../rules/doses";
 import type { MedForm } from "../rules/forms";
@@ -25,7 +25,13 @@ export function medActions({ act, context: now }: Ledger, locale: Locale, remind
   return {
     save: (id: string, form: MedForm, addedFrom: AddedFrom = "today") =>
       reminders.askOnceSaved(
-        act((data, context) => saveMed(data, id, form, addedFrom, context)),
+        act((data, context) =>
+          accept(
+            combine(saveMed(data, id, form, addedFrom, context).change, {
+              settings: { medsLost: undefined },
+            }),
+          ),
+        ),
         form.active,
       ),
     remove: (id: string) =>

@@ -29,6 +29,7 @@ const actionsOf = ({ device, drafts, capture, toasts, reminders, ...app }: App) 
     requestAd: device.ads.request,
   },
   endUndo: app.ledger.endUndo,
+  dismissDamage: app.damage.dismiss,
   announce: device.feedback.announce,
   newId: device.newId,
 });

@@ -26,6 +26,8 @@ export const common = {
     undo: "Undo",
     undoAvailable: "Undo is available",
     undone: "Undone",
+    full: "Storage is full. Delete something here, such as sparks in Sorted earlier, or free space on the device.",
+    draftNotKept: "What you're typing won't be kept if the app closes",
   },
   flaw: {
     blank: "This can't be empty.",
@@ -71,5 +73,5 @@ export const common = {
     title: "That's no longer here",
     body: "It was deleted or changed. There's nothing you need to do.",
   },
-  crash: { title: "Something went wrong", body: "Everything you saved is safe." },
+  crash: { title: "Something went wrong", body: "Nothing has been deleted." },
 };

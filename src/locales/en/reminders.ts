@@ -101,6 +101,7 @@ export const reminders = {
     openApp: "Something is due now, and later reminders aren't set yet.",
     spark: "You asked to be reminded",
     keepersChannel: "Keepers and sparks",
+    unreadable: "Your meds couldn't be read, so no new reminders are being set.",
   },
   access: {
     checking: "Checking…",

@@ -12,7 +12,7 @@ export const settings = {
   },
   backup: {
     export: "Export backup",
-    exportHint: "One file with everything, to keep or move",
+    exportHint: "No export yet. One file holds everything.",
     notExported: "Couldn't save the file, try again",
     import: "Import backup",
     importHint: "Replaces what's on this device",
@@ -56,6 +56,7 @@ export const settings = {
     deleteConfirm: "Delete everything",
     deleted: "All data deleted",
     deletedInPart: "Your records are deleted, but some clean-up failed. Delete again to finish.",
+    lastExport: "Last export: {when}",
   },
   recovery: {
     unreadable: {
@@ -72,8 +73,30 @@ export const settings = {
     },
     stillFails: "It still can't be opened.",
     saveRaw: "Save raw data",
-    saveRawHint: "A file of everything stored, for repair",
+    saveRawHint: "Everything as it's stored, damaged parts too. Import can open it.",
     startOver: "Start over",
     handedOver: "Your words are waiting in that tab",
+  },
+  damage: {
+    lost: "Some saved data couldn't be read: {kinds}.",
+    mended:
+      "Part of the app's storage was damaged and couldn't be read. It's mended, and nothing was lost.",
+    kept: "Everything else is here. The damaged text is kept under “Save raw data” in Settings.",
+    meds: "Your old med reminders still ring until you add a med, so add them all again, or import a backup.",
+    doseLogs: "A dose you took may show as unmarked, so check before you take it again.",
+    ok: "OK",
+    kind: {
+      oneThings: "your one things",
+      sparks: "sparks",
+      routines: "routines",
+      routineSteps: "routine steps",
+      routineRuns: "routine progress",
+      meds: "meds",
+      doseLogs: "past doses",
+      keepers: "keepers",
+      keeperLogs: "keepers' past completions",
+      settings: "settings",
+      drafts: "unsaved words",
+    },
   },
 };

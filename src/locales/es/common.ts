@@ -26,6 +26,8 @@ export const common = {
     undo: "Deshacer",
     undoAvailable: "Puedes deshacerlo",
     undone: "Deshecho",
+    full: "El almacenamiento está lleno. Elimina algo aquí, como chispas de Ya ordenadas, o libera espacio en el dispositivo.",
+    draftNotKept: "Lo que escribes se perderá si la app se cierra",
   },
   flaw: {
     blank: "No puede quedar vacío.",
@@ -71,5 +73,5 @@ export const common = {
     title: "Esto ya no está aquí",
     body: "Se eliminó o se cambió. No tienes que hacer nada.",
   },
-  crash: { title: "Algo ha fallado", body: "Todo lo que guardaste está a salvo." },
+  crash: { title: "Algo ha fallado", body: "No se ha eliminado nada." },
 };

@@ -101,6 +101,7 @@ export const reminders = {
     openApp: "Ahora toca algo, y los siguientes recordatorios aún no están programados.",
     spark: "Pediste que te lo recordara",
     keepersChannel: "Periódicas y chispas",
+    unreadable: "No se pudieron leer tus medicinas, así que no se programan más recordatorios.",
   },
   access: {
     checking: "Comprobando…",

@@ -12,7 +12,7 @@ export const settings = {
   },
   backup: {
     export: "Exportar copia",
-    exportHint: "Un archivo con todo, para guardar o trasladar",
+    exportHint: "Aún no hay ninguna. Un archivo lo guarda todo.",
     notExported: "No se pudo guardar el archivo, inténtalo de nuevo",
     import: "Importar copia",
     importHint: "Reemplaza lo que hay en este dispositivo",
@@ -57,6 +57,7 @@ export const settings = {
     deleted: "Datos eliminados",
     deletedInPart:
       "Tus registros se han eliminado, pero falló parte de la limpieza. Vuelve a eliminar para terminar.",
+    lastExport: "Última copia: {when}",
   },
   recovery: {
     unreadable: {
@@ -73,8 +74,30 @@ export const settings = {
     },
     stillFails: "Todavía no se pueden abrir.",
     saveRaw: "Guardar datos en bruto",
-    saveRawHint: "Un archivo con todo lo guardado, para repararlo",
+    saveRawHint: "Todo tal como está guardado, también lo dañado. Se puede importar.",
     startOver: "Empezar de cero",
     handedOver: "Tus palabras te esperan en esa pestaña",
+  },
+  damage: {
+    lost: "No se pudo leer una parte de lo guardado: {kinds}.",
+    mended:
+      "Una parte del almacenamiento estaba dañada y no se pudo leer. Ya está reparada y no se perdió nada.",
+    kept: "Todo lo demás está aquí. El texto dañado se conserva en Ajustes, con los datos en bruto.",
+    meds: "Tus recordatorios anteriores siguen sonando hasta que añadas una medicina: añádelas todas otra vez o importa una copia.",
+    doseLogs: "Una dosis que ya tomaste puede salir sin marcar: compruébalo antes de repetirla.",
+    ok: "Entendido",
+    kind: {
+      oneThings: "tus cosas del día",
+      sparks: "chispas",
+      routines: "rutinas",
+      routineSteps: "pasos de rutinas",
+      routineRuns: "progreso de rutinas",
+      meds: "medicinas",
+      doseLogs: "dosis pasadas",
+      keepers: "periódicas",
+      keeperLogs: "historial de periódicas",
+      settings: "ajustes",
+      drafts: "palabras sin guardar",
+    },
   },
 };

@@ -20,6 +20,8 @@ export const common = {
     undo: "撤销",
     undoAvailable: "可以撤销",
     undone: "已撤销",
+    full: "存储空间已满。请删除这里的一些内容（比如“已整理”里的闪念），或清理设备空间。",
+    draftNotKept: "应用关闭后，正在输入的内容不会保留",
   },
   flaw: {
     blank: "此项不能为空。",
@@ -58,5 +60,5 @@ export const common = {
     year_other: "{count} 年",
   },
   gone: { title: "它已经不在了", body: "它已被删除或修改。你不需要做任何事。" },
-  crash: { title: "出了点问题", body: "你保存过的内容都还在。" },
+  crash: { title: "出了点问题", body: "没有任何内容被删除。" },
 };

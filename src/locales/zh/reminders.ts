@@ -95,6 +95,7 @@ export const reminders = {
     openApp: "现在有一项到时间了，之后的提醒还没有设置。",
     spark: "你设的提醒到了",
     keepersChannel: "定期事和闪念",
+    unreadable: "无法读取你的用药，所以没有再设置新的提醒。",
   },
   access: {
     checking: "正在检查…",

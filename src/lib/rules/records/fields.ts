@@ -1,6 +1,6 @@
 import * as v from "valibot";
 
-import { isDay, isInstant, isTime } from "../calendar";
+import { isDay, isInstant, isTime, usualSpelling } from "../calendar";
 import { lengthOf } from "../text";
 
 /** Schema messages are these codes, so that forms and import word them in the user's language. */
@@ -32,7 +32,11 @@ export const filledText = (limit: number) =>
   );
 
 export const id = v.pipe(v.string(), v.minLength(1), v.maxLength(200));
-export const instant = v.pipe(v.string(), v.check(isInstant, flaw("notADate")));
+export const instant = v.pipe(
+  v.string(),
+  v.transform(usualSpelling),
+  v.check(isInstant, flaw("notADate")),
+);
 export const day = v.pipe(v.string(), v.check(isDay, flaw("notADate")));
 export const clockTime = v.pipe(v.string(), v.check(isTime, flaw("notATime")));
 
