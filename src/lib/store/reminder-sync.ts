@@ -13,7 +13,8 @@ import type { Locale } from "./locale";
 
 export type ReminderStatus = { access: Access | null; shortOfAWeek: boolean; failed: boolean };
 
-const remindedOf = ({ meds, doseLogs, keepers, sparks }: Data) => [
+const remindedOf = ({ meds, doseLogs, keepers, sparks, settings }: Data) => [
+  settings.damage,
   meds,
   doseLogs,
   keepers,
