@@ -47,7 +47,7 @@ export const settings = {
       impossibleDate: "A date is impossible or wrongly written: {where}",
       duplicateId: "Duplicate id: {where}",
       duplicate: "A value that must be unique appears twice: {where}",
-      stepCount: "A routine must have 1 to {steps} steps: {where}",
+      stepCount: "A routine has more than {steps} steps: {where}",
     },
     deleteAll: "Delete all data",
     deleteTitle: "Delete everything?",

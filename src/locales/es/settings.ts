@@ -47,7 +47,7 @@ export const settings = {
       impossibleDate: "Una fecha es imposible o está mal escrita: {where}",
       duplicateId: "Id duplicado: {where}",
       duplicate: "Un valor que debe ser único aparece dos veces: {where}",
-      stepCount: "Una rutina debe tener de 1 a {steps} pasos: {where}",
+      stepCount: "Una rutina tiene más de {steps} pasos: {where}",
     },
     deleteAll: "Eliminar todos los datos",
     deleteTitle: "¿Eliminarlo todo?",

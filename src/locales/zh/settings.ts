@@ -40,7 +40,7 @@ export const settings = {
       impossibleDate: "日期不存在或格式有误：{where}",
       duplicateId: "id 重复：{where}",
       duplicate: "应当唯一的值出现了两次：{where}",
-      stepCount: "一个流程必须有 1 到 {steps} 个步骤：{where}",
+      stepCount: "有一个流程超过了 {steps} 个步骤：{where}",
     },
     deleteAll: "删除所有数据",
     deleteTitle: "全部删除？",
