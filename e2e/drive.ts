@@ -35,6 +35,18 @@ export async function store(page: Page, backup: Backup, now = SAMPLE_NOW) {
   );
 }
 
+export async function chooseBackup(page: Page, contents: string) {
+  const [chooser] = await Promise.all([
+    page.waitForEvent("filechooser"),
+    button(page, "Import backup").click(),
+  ]);
+  await chooser.setFiles({
+    name: "backup.json",
+    mimeType: "application/json",
+    buffer: Buffer.from(contents),
+  });
+}
+
 export async function capture(page: Page, ...texts: string[]) {
   for (const words of texts) {
     await field(page).fill(words);

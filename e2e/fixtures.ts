@@ -58,18 +58,6 @@ export async function storedRows(page: Page) {
   return rowsOf((await phone.start()).ledger.data());
 }
 
-export async function chooseBackup(page: Page, contents: string) {
-  const [chooser] = await Promise.all([
-    page.waitForEvent("filechooser"),
-    button(page, "Import backup").click(),
-  ]);
-  await chooser.setFiles({
-    name: "backup.json",
-    mimeType: "application/json",
-    buffer: Buffer.from(contents),
-  });
-}
-
 /** Until the page next loads, or until the returned function is called. */
 export async function failWrites(page: Page) {
   const original = await page.evaluateHandle(() => Storage.prototype.setItem);

@@ -1,7 +1,7 @@
 import { SAMPLE } from "@/testing/sample";
 
-import { button, field, tab, text } from "./drive";
-import { chooseBackup, expect, exported, openWith, test } from "./fixtures";
+import { button, chooseBackup, field, tab, text } from "./drive";
+import { expect, exported, openWith, test } from "./fixtures";
 
 const recordsOf = (backup: object) => ({ ...backup, exportedAt: undefined, settings: undefined });
 
