@@ -6,7 +6,7 @@ import { PlainStack } from "@/components/shell/PlainStack";
 import { Providers } from "@/components/shell/Providers";
 import { RouteWatcher } from "@/components/shell/RouteWatcher";
 import { usePhase } from "@/lib/store";
-import { Deferred, preloadScreens } from "@/screens/Deferred";
+import { Deferred } from "@/screens/Deferred";
 
 export { CrashScreen as ErrorBoundary } from "@/screens/CrashScreen";
 
@@ -14,7 +14,6 @@ const MODALS = ["pick", "dose", "routines/edit", "meds/edit", "keepers/edit"];
 
 export default function RootLayout() {
   const phase = usePhase();
-  useEffect(() => preloadScreens(), []);
   useEffect(() => preloadWordReaders(), []);
   return (
     <Providers>

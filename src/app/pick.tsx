@@ -1,10 +1,5 @@
-import { WhenLoaded } from "@/components/shell/WhenLoaded";
-import { PickScreen } from "@/screens/PickScreen";
+import { RouteScreen } from "@/screens/RouteScreen";
 
 export default function PickRoute() {
-  return (
-    <WhenLoaded>
-      <PickScreen />
-    </WhenLoaded>
-  );
+  return <RouteScreen>{({ PickScreen }) => <PickScreen />}</RouteScreen>;
 }

@@ -1,9 +1,10 @@
-import { useEffect, useId } from "react";
+import { useDeferredValue, useEffect, useId } from "react";
 import { View } from "react-native";
 import Toast from "react-native-toast-message";
 import { create } from "zustand";
 
 import { actions, useT, useToast } from "@/lib/store";
+import type { Toast as Message } from "@/lib/store/toasts";
 import { corner, gap, MOTION_MS, themed } from "@/theme";
 
 import { Icon } from "./Icon";
@@ -17,13 +18,17 @@ const useHosts = create<string[]>(() => []);
 /** `quiet` is for a screen that keeps room for its toasts, and `errorsOnly` for one that others would confuse. */
 export type ToastMode = "quiet" | "errorsOnly";
 
+const shownIn = (mode: ToastMode | undefined, toast: Message | null) =>
+  mode === "errorsOnly" && !toast?.isError ? null : toast;
+
 export function ToastHost({ mode }: { mode?: ToastMode }) {
   const id = useId();
   const styles = useStyles();
   const reduced = useReducedMotion();
   const isOnTop = useHosts((hosts) => hosts.at(-1) === id);
-  const hasToast =
-    useToast((toast) => !!toast && (mode !== "errorsOnly" || !!toast.isError)) && isOnTop;
+  // Mounted after its screen is painted, and before there is a toast to show.
+  const isMounted = useDeferredValue(isOnTop) && isOnTop;
+  const hasToast = useToast((toast) => !!shownIn(mode, toast));
 
   useEffect(() => {
     useHosts.setState((hosts) => [...hosts, id], true);
@@ -31,14 +36,17 @@ export function ToastHost({ mode }: { mode?: ToastMode }) {
   }, [id]);
 
   useEffect(() => {
-    if (hasToast) Toast.show({ type: mode === "quiet" ? "quiet" : "floating" });
-  }, [hasToast, mode]);
+    if (!isMounted) return;
+    if (hasToast) Toast.show({});
+    else Toast.hide();
+  }, [isMounted, hasToast]);
 
   return (
     <View role="status" style={styles.host}>
-      {hasToast && (
+      {isMounted && (
         <Toast
-          config={LOOKS}
+          type="current"
+          config={{ current: () => <CurrentToast mode={mode} /> }}
           position="bottom"
           bottomOffset={gap.s}
           autoHide={false}
@@ -51,15 +59,13 @@ export function ToastHost({ mode }: { mode?: ToastMode }) {
   );
 }
 
-const LOOKS = { floating: () => <CurrentToast />, quiet: () => <CurrentToast quiet /> };
-
-function CurrentToast({ quiet = false }) {
+function CurrentToast({ mode }: { mode?: ToastMode }) {
   const t = useT();
   const styles = useStyles();
-  const toast = useToast((current) => current);
+  const toast = useToast((current) => shownIn(mode, current));
   if (!toast) return null;
   const { hold, hideLater } = actions.toasts;
-  const isQuiet = quiet && !toast.isError;
+  const isQuiet = mode === "quiet" && !toast.isError;
   return (
     <View testID="toast" style={[styles.toast, !isQuiet && styles.floating]}>
       {toast.isError && <Icon name="alert-circle-outline" ink="onToast" />}

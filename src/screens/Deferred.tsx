@@ -7,5 +7,3 @@ export type DeferredScreens = typeof screens;
 // A phone has them in its one bundle, where a module runs only when it is first used.
 export const Deferred = ({ children }: { children: (screens: DeferredScreens) => ReactNode }) =>
   children(screens);
-
-export const preloadScreens = () => () => {};

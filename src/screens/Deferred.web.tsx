@@ -1,16 +1,13 @@
+import { useIsFocused } from "expo-router";
 import type { ReactNode } from "react";
 
 import { chunk } from "@/components/platform/chunk";
 
 import type { DeferredScreens } from "./Deferred";
 
-const { preload, useChunk } = chunk(() => import("./deferred-screens"));
-
-export const preloadScreens = preload;
+const useScreens = chunk(() => import("./deferred-screens"));
 
 export function Deferred({ children }: { children: (screens: DeferredScreens) => ReactNode }) {
-  const { module: screens, error } = useChunk();
-  // The error screen offers "Try again".
-  if (error) throw error;
+  const screens = useScreens({ isNeeded: useIsFocused() });
   return screens && children(screens);
 }

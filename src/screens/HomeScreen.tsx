@@ -1,3 +1,4 @@
+import { useDeferredValue } from "react";
 import { ScrollView, StyleSheet, View } from "react-native";
 
 import { Icon } from "@/components/Icon";
@@ -6,14 +7,13 @@ import { DueDoses } from "@/components/meds/DueDoses";
 import { OneThingCard } from "@/components/one-thing/OneThingCard";
 import { Page } from "@/components/Page";
 import { LeftOff } from "@/components/routines/LeftOff";
-import { WhenLoaded } from "@/components/shell/WhenLoaded";
 import { CaptureDock } from "@/components/sparks/CaptureDock";
 import { TOAST_ROOM, useSurfaces } from "@/components/surfaces";
 import { Text } from "@/components/Text";
 import { TabTitle } from "@/components/titles";
 import { isWelcomedBack } from "@/lib/rules/days-away";
 import { countAllSparks } from "@/lib/rules/spark-lists";
-import { useData, useDay, useFormats, useT } from "@/lib/store";
+import { useData, useDay, useFormats, usePhase, useT } from "@/lib/store";
 import { gap } from "@/theme";
 
 function WelcomeBack() {
@@ -51,6 +51,8 @@ export function HomeScreen() {
   const surfaces = useSurfaces();
   const formats = useFormats();
   const { today } = useDay();
+  // The field and the count are painted first.
+  const showsCards = useDeferredValue(usePhase() === "ready", false);
   return (
     <Page inTabs dock={<CaptureDock />}>
       <ScrollView
@@ -59,14 +61,14 @@ export function HomeScreen() {
         contentContainerStyle={surfaces.scrolled}
       >
         <TabTitle title={t("home.title")} under={formats.longDay(today)} />
-        <WhenLoaded>
+        {showsCards && (<>
           <WelcomeBack />
           <OneThingCard />
           <DueDoses />
           <LeftOff />
           <DueKeepers />
           <FirstWords />
-        </WhenLoaded>
+        </>)}
       </ScrollView>
     </Page>
   );

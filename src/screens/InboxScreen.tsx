@@ -11,9 +11,8 @@ import { SparkList } from "@/components/sparks/SparkList";
 import { SparkSearch } from "@/components/sparks/SparkSearch";
 import { useSparkList } from "@/components/sparks/use-spark-list";
 import { BackBar } from "@/components/titles";
-import { countSparks, sparkMatcher, topSparks } from "@/lib/rules/spark-lists";
-import { unsortedSparks } from "@/lib/rules/sparks";
-import { actions, useT, useTables } from "@/lib/store";
+import { countSparks } from "@/lib/rules/spark-lists";
+import { useData, useT } from "@/lib/store";
 import { gap } from "@/theme";
 
 function OtherLists() {
@@ -41,7 +40,7 @@ function OtherLists() {
 /** `openOn` is the spark that a reminder names. */
 export function InboxScreen({ openOn }: { openOn?: string }) {
   const t = useT();
-  const data = useTables("sparks");
+  const isEmpty = useData((data) => countSparks(data.sparks, "inbox") === 0);
   const list = useSparkList("inbox", openOn);
   const [selection, setSelection] = useState<ReadonlySet<string>>();
 
@@ -62,32 +61,13 @@ export function InboxScreen({ openOn }: { openOn?: string }) {
     return saved;
   };
 
-  function dockFor(ticked: ReadonlySet<string>) {
-    const ids = unsortedSparks(data, ticked).map(({ id }) => id);
-    const matches = list.query ? sparkMatcher(list.query) : () => true;
-    const unticked = (limit?: number) =>
-      topSparks(data.sparks, "inbox", limit, (spark) => !ticked.has(spark.id) && matches(spark));
-    const isAll = ids.length > 0 && unticked(1).length === 0;
-    return (
-      <SelectionDock
-        count={ids.length}
-        isAll={isAll}
-        onToggleAll={() =>
-          setSelection(new Set(isAll ? [] : [...ids, ...unticked().map(({ id }) => id)]))
-        }
-        onAsk={(about) => list.rows.ask(about, ids)}
-        onRelease={(as) => sort(ids, () => actions.sparks.release(ids, as))}
-      />
-    );
-  }
-
   const sortAFew = (
     <Chip
       isSuggested
       style={styles.sort}
       icon="albums-outline"
       label={t("round.title")}
-      disabled={countSparks(data.sparks, "inbox") === 0}
+      disabled={isEmpty}
       onPress={() => router.navigate("/sparks/sort")}
     />
   );
@@ -105,8 +85,12 @@ export function InboxScreen({ openOn }: { openOn?: string }) {
     </>
   );
 
+  const dock = selection && (
+    <SelectionDock list={list} ticked={selection} onTick={setSelection} onSort={sort} />
+  );
+
   return (
-    <Page inTabs flat bar={bar} dock={selection && dockFor(selection)}>
+    <Page inTabs flat bar={bar} dock={dock}>
       <SparkList
         list={list}
         header={<OtherLists />}

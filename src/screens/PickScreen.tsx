@@ -1,4 +1,4 @@
-import { useState } from "react";
+import { useDeferredValue, useState } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { useDraftText } from "@/components/forms/draft-text";
@@ -6,6 +6,7 @@ import { Editor, EditorScroll, EditorSection } from "@/components/forms/Editor";
 import { Field } from "@/components/forms/Field";
 import { useLeave } from "@/components/leave";
 import { LinkRow } from "@/components/LinkRow";
+import { useOnOpening } from "@/components/opening";
 import { useSurfaces } from "@/components/surfaces";
 import { ListHeading } from "@/components/titles";
 import { LIMITS } from "@/lib/rules/limits";
@@ -26,11 +27,12 @@ export function PickScreen() {
   const surfaces = useSurfaces();
   const leave = useLeave("/");
   const day = useDay();
-  const [saved] = useState(useData((data) => wordsToChange(data, day.today)));
+  const ownWords = useData((data) => wordsToChange(data, day.today));
+  const saved = useOnOpening(ownWords) ?? ownWords;
   const [text, setText] = useDraftText(PLACE, saved);
   const [hasTried, setTried] = useState(false);
   const kinds = pickOptions(
-    useTables("routines", "keepers", "sparks"),
+    useDeferredValue(useTables("routines", "keepers", "sparks")),
     day,
     text === saved ? "" : text.trim(),
   );

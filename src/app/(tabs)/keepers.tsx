@@ -1,10 +1,5 @@
-import { WhenLoaded } from "@/components/shell/WhenLoaded";
-import { KeepersScreen } from "@/screens/KeepersScreen";
+import { RouteScreen } from "@/screens/RouteScreen";
 
 export default function KeepersRoute() {
-  return (
-    <WhenLoaded>
-      <KeepersScreen />
-    </WhenLoaded>
-  );
+  return <RouteScreen>{({ KeepersScreen }) => <KeepersScreen />}</RouteScreen>;
 }

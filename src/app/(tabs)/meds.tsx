@@ -1,10 +1,5 @@
-import { WhenLoaded } from "@/components/shell/WhenLoaded";
-import { MedsScreen } from "@/screens/MedsScreen";
+import { RouteScreen } from "@/screens/RouteScreen";
 
 export default function MedsRoute() {
-  return (
-    <WhenLoaded>
-      <MedsScreen />
-    </WhenLoaded>
-  );
+  return <RouteScreen>{({ MedsScreen }) => <MedsScreen />}</RouteScreen>;
 }

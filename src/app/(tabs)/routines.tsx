@@ -1,10 +1,5 @@
-import { WhenLoaded } from "@/components/shell/WhenLoaded";
-import { RoutinesScreen } from "@/screens/RoutinesScreen";
+import { RouteScreen } from "@/screens/RouteScreen";
 
 export default function RoutinesRoute() {
-  return (
-    <WhenLoaded>
-      <RoutinesScreen />
-    </WhenLoaded>
-  );
+  return <RouteScreen>{({ RoutinesScreen }) => <RoutinesScreen />}</RouteScreen>;
 }

@@ -1,10 +1,5 @@
-import { WhenLoaded } from "@/components/shell/WhenLoaded";
-import { Deferred } from "@/screens/Deferred";
+import { RouteScreen } from "@/screens/RouteScreen";
 
 export default function SettingsRoute() {
-  return (
-    <WhenLoaded>
-      <Deferred>{({ SettingsScreen }) => <SettingsScreen />}</Deferred>
-    </WhenLoaded>
-  );
+  return <RouteScreen>{({ SettingsScreen }) => <SettingsScreen />}</RouteScreen>;
 }

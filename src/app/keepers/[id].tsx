@@ -1,13 +1,8 @@
 import { useLocalSearchParams } from "expo-router";
 
-import { WhenLoaded } from "@/components/shell/WhenLoaded";
-import { KeeperScreen } from "@/screens/KeeperScreen";
+import { RouteScreen } from "@/screens/RouteScreen";
 
 export default function KeeperRoute() {
   const { id } = useLocalSearchParams<{ id: string }>();
-  return (
-    <WhenLoaded>
-      <KeeperScreen id={id} />
-    </WhenLoaded>
-  );
+  return <RouteScreen>{({ KeeperScreen }) => <KeeperScreen id={id} />}</RouteScreen>;
 }

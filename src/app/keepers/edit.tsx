@@ -1,13 +1,10 @@
 import { EditorRoute } from "@/components/forms/EditorRoute";
-import { WhenLoaded } from "@/components/shell/WhenLoaded";
-import { Deferred } from "@/screens/Deferred";
+import { RouteScreen } from "@/screens/RouteScreen";
 
 export default function KeeperEditorRoute() {
   return (
-    <WhenLoaded>
-      <Deferred>
-        {({ KeeperEditorScreen }) => <EditorRoute table="keepers" editor={KeeperEditorScreen} />}
-      </Deferred>
-    </WhenLoaded>
+    <RouteScreen>
+      {({ KeeperEditorScreen }) => <EditorRoute table="keepers" editor={KeeperEditorScreen} />}
+    </RouteScreen>
   );
 }

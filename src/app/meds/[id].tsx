@@ -1,13 +1,8 @@
 import { useLocalSearchParams } from "expo-router";
 
-import { WhenLoaded } from "@/components/shell/WhenLoaded";
-import { MedWeekScreen } from "@/screens/MedWeekScreen";
+import { RouteScreen } from "@/screens/RouteScreen";
 
 export default function MedWeekRoute() {
   const { id } = useLocalSearchParams<{ id: string }>();
-  return (
-    <WhenLoaded>
-      <MedWeekScreen id={id} />
-    </WhenLoaded>
-  );
+  return <RouteScreen>{({ MedWeekScreen }) => <MedWeekScreen id={id} />}</RouteScreen>;
 }

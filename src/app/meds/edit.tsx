@@ -1,13 +1,10 @@
 import { EditorRoute } from "@/components/forms/EditorRoute";
-import { WhenLoaded } from "@/components/shell/WhenLoaded";
-import { Deferred } from "@/screens/Deferred";
+import { RouteScreen } from "@/screens/RouteScreen";
 
 export default function MedEditorRoute() {
   return (
-    <WhenLoaded>
-      <Deferred>
-        {({ MedEditorScreen }) => <EditorRoute table="meds" editor={MedEditorScreen} />}
-      </Deferred>
-    </WhenLoaded>
+    <RouteScreen>
+      {({ MedEditorScreen }) => <EditorRoute table="meds" editor={MedEditorScreen} />}
+    </RouteScreen>
   );
 }

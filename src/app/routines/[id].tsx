@@ -1,13 +1,8 @@
 import { useLocalSearchParams } from "expo-router";
 
-import { WhenLoaded } from "@/components/shell/WhenLoaded";
-import { RunScreen } from "@/screens/RunScreen";
+import { RouteScreen } from "@/screens/RouteScreen";
 
 export default function RunRoute() {
   const { id } = useLocalSearchParams<{ id: string }>();
-  return (
-    <WhenLoaded>
-      <RunScreen id={id} />
-    </WhenLoaded>
-  );
+  return <RouteScreen>{({ RunScreen }) => <RunScreen id={id} />}</RouteScreen>;
 }

@@ -1,13 +1,10 @@
 import { EditorRoute } from "@/components/forms/EditorRoute";
-import { WhenLoaded } from "@/components/shell/WhenLoaded";
-import { Deferred } from "@/screens/Deferred";
+import { RouteScreen } from "@/screens/RouteScreen";
 
 export default function RoutineEditorRoute() {
   return (
-    <WhenLoaded>
-      <Deferred>
-        {({ RoutineEditorScreen }) => <EditorRoute table="routines" editor={RoutineEditorScreen} />}
-      </Deferred>
-    </WhenLoaded>
+    <RouteScreen>
+      {({ RoutineEditorScreen }) => <EditorRoute table="routines" editor={RoutineEditorScreen} />}
+    </RouteScreen>
   );
 }

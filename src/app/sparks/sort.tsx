@@ -1,10 +1,5 @@
-import { WhenLoaded } from "@/components/shell/WhenLoaded";
-import { Deferred } from "@/screens/Deferred";
+import { RouteScreen } from "@/screens/RouteScreen";
 
 export default function SortRoute() {
-  return (
-    <WhenLoaded>
-      <Deferred>{({ SortScreen }) => <SortScreen />}</Deferred>
-    </WhenLoaded>
-  );
+  return <RouteScreen>{({ SortScreen }) => <SortScreen />}</RouteScreen>;
 }

@@ -7,6 +7,7 @@ import { gap } from "@/theme";
 
 import { Button, RoundButton } from "../Button";
 import { Confirm } from "../Confirm";
+import { useOnOpening } from "../opening";
 import { Page } from "../Page";
 import { useSurfaces } from "../surfaces";
 import { Text } from "../Text";
@@ -18,6 +19,7 @@ type Props = { place: string; home: Href; title: string; onSave(): void; childre
 
 export function Editor({ place, home, title, onSave, children }: Props) {
   const t = useT();
+  const hasOpened = useOnOpening(true);
   const save = (
     <RoundButton look="solid" icon="checkmark" label={t("common.save")} onPress={onSave} />
   );
@@ -25,7 +27,7 @@ export function Editor({ place, home, title, onSave, children }: Props) {
     <Page flat bar={<BackBar closes title={title} backTo={home} action={save} />}>
       <UnsavedNote place={place} style={styles.note} />
       {children}
-      <LeaveGuard place={place} />
+      {hasOpened && <LeaveGuard place={place} />}
     </Page>
   );
 }

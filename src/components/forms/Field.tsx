@@ -6,6 +6,7 @@ import { lengthOf } from "@/lib/rules/text";
 import { actions, useT } from "@/lib/store";
 import { corner, gap, themed } from "@/theme";
 
+import { useOnOpening } from "../opening";
 import { Text } from "../Text";
 import { Input, type InputProps } from "./Input";
 
@@ -55,10 +56,14 @@ export type FieldProps = InputProps & Omit<FlawProps, "text"> & { hidesLabel?: b
 
 export function Field({ flaw, limit, hidesLabel, ...input }: FieldProps) {
   const styles = useStyles();
+  // A field takes focus only as it mounts, so on a preloaded screen it mounts again.
+  const autoFocus = useOnOpening(input.autoFocus) ?? false;
   return (
     <Labelled label={!hidesLabel && input.label}>
       <Input
+        key={String(autoFocus)}
         {...input}
+        autoFocus={autoFocus}
         aria-invalid={!!flaw}
         style={[styles.box, !!flaw && styles.flawed, input.style]}
       />

@@ -1,6 +1,12 @@
 import { chunk } from "./chunk";
 
-const { preload, useChunk } = chunk(() => import("@/lib/rules/in-words"));
+const AFTER_START_MS = 1000;
 
-export const preloadWordReaders = preload;
-export const useWordReaders = () => useChunk().module;
+const load = () => import("@/lib/rules/in-words");
+
+export const useWordReaders = chunk(load);
+
+export function preloadWordReaders() {
+  const timer = setTimeout(() => navigator.onLine && load().catch(() => undefined), AFTER_START_MS);
+  return () => clearTimeout(timer);
+}

@@ -2,7 +2,7 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { useColorScheme } from "react-native";
 
-import { TranslateContext } from "@/lib/store";
+import { LocaleContext, useLatestFormats } from "@/lib/store";
 import { i18n } from "@/lib/store/language";
 import { SchemeContext } from "@/theme";
 
@@ -12,14 +12,15 @@ import { PlatformRoot } from "../platform/PlatformRoot";
 /** Watches the language and colour scheme once. A subscription in every row would slow lists. */
 export function Providers({ children }: { children: ReactNode }) {
   const { t } = useTranslation(undefined, { i18n });
+  const formats = useLatestFormats();
   const scheme = useColorScheme() === "dark" ? "dark" : "light";
   return (
     <SchemeContext value={scheme}>
-      <TranslateContext value={t}>
+      <LocaleContext value={{ t, formats }}>
         <IconFont>
           <PlatformRoot>{children}</PlatformRoot>
         </IconFont>
-      </TranslateContext>
+      </LocaleContext>
     </SchemeContext>
   );
 }

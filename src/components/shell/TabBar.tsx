@@ -10,6 +10,7 @@ import { Icon } from "../Icon";
 import { Tap } from "../Tap";
 import { Text } from "../Text";
 import { AdSlot, useAd } from "./AdSlot";
+import { Preloader } from "./Preloader";
 
 const TABS = [
   { route: "(home)", name: "home", icon: "home" },
@@ -30,44 +31,52 @@ function AdAboveTabs() {
   return ad && PATHS_WITH_AD.includes(pathInTabs) ? <AdSlot ad={ad} isCovered={!isInView} /> : null;
 }
 
-export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
+type TabProps = (typeof TABS)[number] &
+  Pick<BottomTabBarProps, "navigation"> & { isCurrent: boolean };
+
+function Tab({ route, name, icon, isCurrent, navigation }: TabProps) {
   const t = useT();
   const styles = useStyles();
+  const ink = isCurrent ? "accent" : "quiet";
 
-  function open(name: string, isCurrent: boolean) {
+  function open() {
     // Pressing the current tab returns to its first screen.
-    const target = state.routes.find((route) => route.name === name)?.key;
+    const target = navigation.getState().routes.find((one) => one.name === route)?.key;
     navigation.emit({ type: "tabPress", target, canPreventDefault: true });
-    if (!isCurrent) navigation.navigate(name);
+    if (!isCurrent) navigation.navigate(route);
   }
 
+  return (
+    <Tap role="tab" aria-selected={isCurrent} onPress={open} style={styles.tab}>
+      <View style={[styles.mark, isCurrent && styles.current]}>
+        <Icon name={isCurrent ? icon : `${icon}-outline`} ink={ink} />
+      </View>
+      <Text kind="caption" ink={ink} numberOfLines={1} adjustsFontSizeToFit>
+        {t(`tabs.${name}`)}
+      </Text>
+    </Tap>
+  );
+}
+
+export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
+  const styles = useStyles();
+  const current = state.routes[state.index]?.name;
   return (
     <>
       <AdAboveTabs />
       <View role="navigation" style={[styles.bar, { paddingBottom: insets.bottom }]}>
         <View role="tablist" style={styles.tabs}>
-          {TABS.map(({ route, name, icon }) => {
-            const isCurrent = state.routes[state.index]?.name === route;
-            const ink = isCurrent ? "accent" : "quiet";
-            return (
-              <Tap
-                key={name}
-                role="tab"
-                aria-selected={isCurrent}
-                onPress={() => open(route, isCurrent)}
-                style={styles.tab}
-              >
-                <View style={[styles.mark, isCurrent && styles.current]}>
-                  <Icon name={isCurrent ? icon : `${icon}-outline`} ink={ink} />
-                </View>
-                <Text kind="caption" ink={ink} numberOfLines={1} adjustsFontSizeToFit>
-                  {t(`tabs.${name}`)}
-                </Text>
-              </Tap>
-            );
-          })}
+          {TABS.map((tab) => (
+            <Tab
+              key={tab.name}
+              {...tab}
+              isCurrent={tab.route === current}
+              navigation={navigation}
+            />
+          ))}
         </View>
       </View>
+      <Preloader navigation={navigation} />
     </>
   );
 }

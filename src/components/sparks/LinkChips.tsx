@@ -3,7 +3,7 @@ import { wholeText } from "@/lib/rules/spark-words";
 import { actions } from "@/lib/store";
 
 import { Chip } from "../Chip";
-import { useWordReaders } from "../platform/word-readers";
+import { useReadersAfterPaint } from "./readers";
 
 const ICONS = { web: "open-outline", mail: "mail-outline", phone: "call-outline" } as const;
 const MOST_SHOWN = 34;
@@ -14,7 +14,7 @@ function shortened(label: string) {
 }
 
 export const LinkChips = ({ spark }: { spark: Spark }) =>
-  useWordReaders()
+  useReadersAfterPaint()
     ?.linksIn(wholeText(spark))
     .map((link) => (
       <Chip

@@ -1,5 +1,5 @@
 import { router } from "expo-router";
-import { useState } from "react";
+import { useDeferredValue, useState } from "react";
 import { FlatList, StyleSheet, View } from "react-native";
 
 import { LIMITS } from "@/lib/rules/limits";
@@ -23,7 +23,7 @@ type Props = { sparks: Spark[]; onRoute: OnRoute; onClosed(): void };
 export function RoutineChooser({ sparks, onRoute, onClosed }: Props) {
   const t = useT();
   const surfaces = useSurfaces();
-  const { routines, routineSteps } = useTables("routines", "routineSteps");
+  const { routines, routineSteps } = useDeferredValue(useTables("routines", "routineSteps"));
   const unsavedName = useDraft<string>(NAME_PLACE);
   const [asking, setAsking] = useState<Routine | "new" | null>(null);
   const [only] = sparks.length === 1 ? sparks : [];

@@ -3,7 +3,8 @@ import { FlatList } from "react-native";
 
 import type { Spark } from "@/lib/rules/records";
 import { listOf, periodOf } from "@/lib/rules/spark-lists";
-import { useDay, useFormats, useT } from "@/lib/store";
+import { rowById } from "@/lib/rules/table";
+import { useData, useDay, useFormats, useT } from "@/lib/store";
 import { capitalized } from "@/lib/store/when-words";
 
 import { Empty } from "../Empty";
@@ -31,16 +32,25 @@ type CellProps = RowProps & {
   onToggle: ((id: string) => void) | undefined;
 };
 
-const Cell = memo(function Cell({ spark, rows, heading, isOpen, isSelected, onToggle }: CellProps) {
-  const Row = ROWS[listOf(spark)];
+const Cell = memo(function Cell({
+  spark: listed,
+  heading,
+  isSelected,
+  onToggle,
+  ...row
+}: CellProps) {
+  const spark = useData((data) => rowById(data.sparks, listed.id));
+  const Row = ROWS[listOf(listed)];
   return (
     <>
       {heading && <ListHeading>{heading}</ListHeading>}
-      {onToggle && Row === SparkRow ? (
-        <SelectableRow spark={spark} isSelected={isSelected} onToggle={onToggle} />
-      ) : (
-        <Row spark={spark} rows={rows} isOpen={isOpen} />
-      )}
+      {spark &&
+        listOf(spark) === listOf(listed) &&
+        (onToggle && Row === SparkRow ? (
+          <SelectableRow spark={spark} isSelected={isSelected} onToggle={onToggle} />
+        ) : (
+          <Row spark={spark} {...row} />
+        ))}
     </>
   );
 });

@@ -3,7 +3,7 @@ import type { Later } from "@/lib/rules/later";
 import type { Spark } from "@/lib/rules/records";
 import { useFormats, useMoment, useT, useWhenWords } from "@/lib/store";
 
-import { useWordReaders } from "../platform/word-readers";
+import { useReadersAfterPaint } from "./readers";
 
 export type LaterHandlers = { onChoose(later: Later): void; onPickDay(): void };
 
@@ -13,7 +13,7 @@ export function useLaterChoices(spark: Spark | undefined, { onChoose, onPickDay 
   const when = useWhenWords();
   const moment = useMoment();
   const { tag } = useFormats();
-  const readers = useWordReaders();
+  const readers = useReadersAfterPaint();
   const tomorrow = shiftDay(moment.today, 1);
   const usual = [
     {

@@ -1,5 +1,5 @@
 import { useIsFocused } from "expo-router";
-import { useDeferredValue, useEffect, useState } from "react";
+import { useDeferredValue, useEffect, useMemo, useState } from "react";
 
 import {
   countAllSparks,
@@ -11,25 +11,29 @@ import {
 import { unsortedSparks } from "@/lib/rules/sparks";
 import { useData } from "@/lib/store";
 
+import { useOnOpening } from "../opening";
 import type { Question } from "./QuestionSheet";
 import { createRowControls } from "./row-controls";
 
 /** This many are read at a glance, and their lists stay plain. */
 const FEW = 10;
 const AT_A_TIME = 100;
+const NONE: readonly string[] = [];
 
 /** A list of sparks on a screen: what it shows, its search, and which spark is open. */
 export function useSparkList(name: SparkList, openOn?: string) {
   const isInView = useIsFocused();
-  const table = useData((data) => data.sparks);
+  // Each row shows its own change at once, and the list follows.
+  const table = useDeferredValue(useData((data) => data.sparks));
+  const hasMany = useData((data) => countAllSparks(data.sparks) > FEW);
   // Settled as the screen opens, so that the search box neither vanishes nor moves the rows.
-  const [hasTools] = useState(() => countAllSparks(table) > FEW);
+  const hasTools = useOnOpening(hasMany) ?? hasMany;
   const [typed, setTyped] = useState("");
   // The field shows each key at once, and the rows follow.
   const query = useDeferredValue(typed).trim();
   const [limit, setLimit] = useState(AT_A_TIME);
   const [openId, setOpenId] = useState<string>();
-  const [opened, setOpened] = useState<string[]>([]);
+  const [opened, setOpened] = useState(NONE);
   const [question, setQuestion] = useState<Question>();
   const [rows] = useState(() =>
     createRowControls({
@@ -40,12 +44,12 @@ export function useSparkList(name: SparkList, openOn?: string) {
       },
     }),
   );
-  const first = unsortedSparks({ sparks: table }, [openOn ?? ""]).filter(
-    (one) => listOf(one) === name,
-  );
-  const sparks = query
-    ? searchSparks(table, query, limit, opened)
-    : [...new Set([...first, ...topSparks(table, name, limit)])];
+  const sparks = useMemo(() => {
+    if (query) return searchSparks(table, query, limit, opened);
+    const named = unsortedSparks({ sparks: table }, [openOn ?? ""]);
+    const first = named.filter((one) => listOf(one) === name);
+    return [...new Set([...first, ...topSparks(table, name, limit)])];
+  }, [table, name, query, limit, opened, openOn]);
 
   useEffect(() => rows.follow(sparks));
   useEffect(() => void (openOn && rows.open(openOn)), [rows, openOn]);
@@ -66,7 +70,7 @@ export function useSparkList(name: SparkList, openOn?: string) {
       value: typed,
       onChangeText(text: string) {
         rows.open();
-        setOpened([]);
+        setOpened(NONE);
         setLimit(AT_A_TIME);
         setTyped(text);
       },

@@ -3,7 +3,7 @@ import { useStore } from "zustand";
 import { useShallow } from "zustand/react/shallow";
 
 import type { Data } from "../rules/data";
-import { t } from "./language";
+import type { Formats, t } from "./language";
 import type { ReminderStatus } from "./reminder-sync";
 import { app } from "./running";
 import type { Toast } from "./toasts";
@@ -37,9 +37,10 @@ export const useDay = () =>
     useShallow(({ today, zone }) => ({ today, zone })),
   );
 
-export const TranslateContext = createContext(t);
-export const useT = () => useContext(TranslateContext);
-export const useFormats = () => useStore(app.locale.formats);
+export const useLatestFormats = () => useStore(app.locale.formats);
+export const LocaleContext = createContext<{ t: typeof t; formats: Formats } | null>(null);
+export const useT = () => useContext(LocaleContext)!.t;
+export const useFormats = () => useContext(LocaleContext)!.formats;
 export const useWhenWords = () => whenWords(useFormats(), useDay().today);
 
 export const useToast = <T>(select: (toast: Toast | null) => T) =>

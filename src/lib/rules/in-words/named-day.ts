@@ -6,6 +6,7 @@ import {
 } from "chrono-node/en";
 import { Chrono, createCasualConfiguration as spanishRules } from "chrono-node/es";
 import { hans } from "chrono-node/zh";
+import memoize from "es-toolkit/compat/memoize";
 
 import { afterInterval, daysAround, daysBetween, isDay, shiftDay, weekdayOf } from "../calendar";
 import type { Moment } from "../data";
@@ -29,10 +30,12 @@ const says = (one: ParsedResult, ...any: Component[]) => any.some((it) => one.st
 const withLeadIn = ({ index, text }: ParsedResult, words: string) =>
   words.slice(Math.max(0, index - 6), index + text.length);
 
+const spanishWith = memoize((dayFirst: boolean) => new Chrono(spanishRules(dayFirst)));
+
 /** Longest first. chrono works in the process's zone, so it is given only a date, at noon there. */
 function readingsOf(words: string, written: string, localeTag: string) {
   const dayFirst = !/^zh|^en$|-(US|CA|PH)\b/i.test(localeTag);
-  const [english, spanish] = [dayFirst ? british : american, new Chrono(spanishRules(dayFirst))];
+  const [english, spanish] = [dayFirst ? british : american, spanishWith(dayFirst)];
   const own = { es: spanish, zh: hans.casual }[localeTag.slice(0, 2)] ?? english;
   return [...new Set([own, english, american, spanish, hans.casual])]
     .flatMap((parser) => parser.parse(words, new Date(`${written}T12:00:00`)))

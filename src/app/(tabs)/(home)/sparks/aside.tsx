@@ -1,10 +1,5 @@
-import { WhenLoaded } from "@/components/shell/WhenLoaded";
-import { SparkListScreen } from "@/screens/SparkListScreen";
+import { RouteScreen } from "@/screens/RouteScreen";
 
 export default function AsideRoute() {
-  return (
-    <WhenLoaded>
-      <SparkListScreen name="aside" />
-    </WhenLoaded>
-  );
+  return <RouteScreen>{({ SparkListScreen }) => <SparkListScreen name="aside" />}</RouteScreen>;
 }

@@ -1,13 +1,8 @@
 import { useLocalSearchParams } from "expo-router";
 
-import { WhenLoaded } from "@/components/shell/WhenLoaded";
-import { InboxScreen } from "@/screens/InboxScreen";
+import { RouteScreen } from "@/screens/RouteScreen";
 
 export default function InboxRoute() {
   const { open } = useLocalSearchParams<{ open?: string }>();
-  return (
-    <WhenLoaded>
-      <InboxScreen key={open} openOn={open} />
-    </WhenLoaded>
-  );
+  return <RouteScreen>{({ InboxScreen }) => <InboxScreen key={open} openOn={open} />}</RouteScreen>;
 }

@@ -1,10 +1,5 @@
-import { WhenLoaded } from "@/components/shell/WhenLoaded";
-import { SparkListScreen } from "@/screens/SparkListScreen";
+import { RouteScreen } from "@/screens/RouteScreen";
 
 export default function SortedRoute() {
-  return (
-    <WhenLoaded>
-      <SparkListScreen name="sorted" />
-    </WhenLoaded>
-  );
+  return <RouteScreen>{({ SparkListScreen }) => <SparkListScreen name="sorted" />}</RouteScreen>;
 }
