@@ -1,6 +1,6 @@
 import { DarkTheme, DefaultTheme, ThemeProvider } from "expo-router";
 import { StatusBar } from "expo-status-bar";
-import { useEffect, type ReactNode } from "react";
+import { useDeferredValue, useEffect, type ReactNode } from "react";
 import { AppState, View } from "react-native";
 
 import { actions } from "@/lib/store";
@@ -27,7 +27,9 @@ export function AppShell({ children }: { children: ReactNode }) {
   const surfaces = useSurfaces();
   const { page } = usePalette();
   const base = useScheme() === "dark" ? DarkTheme : DefaultTheme;
-  useEffect(() => watchAppState(), []);
+  // Catching up and syncing reminders wait for the first frame.
+  const isDrawn = useDeferredValue(true, false);
+  useEffect(() => (isDrawn ? watchAppState() : undefined), [isDrawn]);
   useEffect(() => watchReducedMotion(), []);
   return (
     <ThemeProvider value={{ ...base, colors: { ...base.colors, background: page } }}>

@@ -1,7 +1,7 @@
 import { router, usePathname, type Href } from "expo-router";
 import type { BottomTabBarProps } from "expo-router/js-tabs";
 import { CommonActions } from "expo-router/react-navigation";
-import { useEffect } from "react";
+import { useDeferredValue, useEffect } from "react";
 
 import { usePhase } from "@/lib/store";
 
@@ -13,18 +13,22 @@ const LIKELY_NEXT: Record<string, Href[]> = {
   "/keepers": ["/keepers/edit"],
 };
 
-/** The screen that was asked for is painted by then. */
-const AFTER_MS = 100;
+const AFTER_PAINT_MS = 100;
 
+/** Runs once the screen that was asked for is painted. Returns the way to call it off. */
 function soon(work: () => void) {
-  const timer = setTimeout(work, AFTER_MS);
-  return () => clearTimeout(timer);
+  let timer: ReturnType<typeof setTimeout> | undefined;
+  const frame = requestAnimationFrame(() => (timer = setTimeout(work, AFTER_PAINT_MS)));
+  return () => {
+    cancelAnimationFrame(frame);
+    clearTimeout(timer);
+  };
 }
 
 /** Has every tab and the likely next screens mounted before the tap, which then only shows them. */
 export function Preloader({ navigation: tabs }: Pick<BottomTabBarProps, "navigation">) {
   const path = usePathname();
-  const isReady = usePhase() === "ready";
+  const isReady = useDeferredValue(usePhase() === "ready", false);
 
   useEffect(() => {
     if (!isReady) return;

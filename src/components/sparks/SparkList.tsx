@@ -1,5 +1,6 @@
 import { memo, type ReactElement } from "react";
 import { FlatList } from "react-native";
+import { shallow } from "zustand/vanilla/shallow";
 
 import type { Spark } from "@/lib/rules/records";
 import { listOf, periodOf } from "@/lib/rules/spark-lists";
@@ -71,13 +72,18 @@ export function SparkList({
   const day = useDay();
   const formats = useFormats();
 
-  function headingOf(spark: Spark | undefined) {
-    if (!spark) return undefined;
-    if (query) return t(`lists.${listOf(spark)}.found`);
-    if (name === "aside") return t(spark.backOn ? "later.comingBack" : "later.kept");
+  function groupOf(spark: Spark) {
+    if (query) return `lists.${listOf(spark)}.found` as const;
+    if (name === "aside") return spark.backOn ? "later.comingBack" : "later.kept";
     const period = periodOf(spark, day);
+    return typeof period === "string" ? (`when.${period}` as const) : period;
+  }
+
+  function headingOver(spark: Spark, above: Spark | undefined) {
+    const group = groupOf(spark);
+    if (above && shallow(group, groupOf(above))) return undefined;
     return capitalized(
-      typeof period === "string" ? t(`when.${period}`) : formats.month(period.month, day.today),
+      typeof group === "string" ? t(group) : formats.month(group.month, day.today),
     );
   }
 
@@ -102,7 +108,7 @@ export function SparkList({
         <Cell
           spark={item}
           rows={rows}
-          heading={headingOf(item) === headingOf(sparks[index - 1]) ? undefined : headingOf(item)}
+          heading={headingOver(item, sparks[index - 1])}
           isOpen={item.id === openId}
           isSelected={selection?.ids.has(item.id) ?? false}
           onToggle={selection?.toggle}

@@ -3,6 +3,7 @@ import { useDeferredValue, useEffect, useMemo, useState } from "react";
 
 import {
   countAllSparks,
+  countSparks,
   listOf,
   searchSparks,
   topSparks,
@@ -23,9 +24,12 @@ const NONE: readonly string[] = [];
 /** A list of sparks on a screen: what it shows, its search, and which spark is open. */
 export function useSparkList(name: SparkList, openOn?: string) {
   const isInView = useIsFocused();
-  // Each row shows its own change at once, and the list follows.
-  const table = useDeferredValue(useData((data) => data.sparks));
-  const hasMany = useData((data) => countAllSparks(data.sparks) > FEW);
+  const latest = useData((data) => data.sparks);
+  const earlier = useDeferredValue(latest);
+  // A row shows its own change or hides at once. Only a row that arrives waits for the list.
+  const table =
+    isInView && countSparks(latest, name) > countSparks(earlier, name) ? latest : earlier;
+  const hasMany = countAllSparks(latest) > FEW;
   // Settled as the screen opens, so that the search box neither vanishes nor moves the rows.
   const hasTools = useOnOpening(hasMany) ?? hasMany;
   const [typed, setTyped] = useState("");
