@@ -68,7 +68,9 @@ test("an edit that does not fit survives Back and a restart, and leaving saves o
   await expect(input).toHaveValue("by milk!");
   await input.fill("m".repeat(201));
   await input.press("Enter");
-  await expect(page.getByRole("alert")).toHaveText("Keep it to 200 characters. This has 201.");
+  await expect(page.getByRole("alert")).toHaveText(
+    "That's 201 characters. Trim it to 200 and it will fit.",
+  );
   await button(page, "Back").click();
   await page.goto("/sparks");
   await expect(shown(page, "spark-row")).toContainText("by milkUnsaved: mmm");

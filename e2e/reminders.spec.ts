@@ -15,8 +15,8 @@ test("a monthly keeper last done on 31 January is due on the last day of Februar
   await page.getByLabel("Last done", { exact: true }).fill("2027-02-04");
   await button(page, "Save").click();
   await expect(page.getByRole("alert")).toHaveText([
-    "Enter a whole number from 1 to 99.",
-    "Choose today or an earlier day.",
+    "How often? Any whole number from 1 to 99 works.",
+    "That day hasn't come yet. Try today or earlier.",
   ]);
   await page.getByLabel("Repeat every").fill("1");
   await page.getByLabel("Last done", { exact: true }).fill("2027-01-31");
@@ -60,7 +60,7 @@ test("with permission denied the banner shows, and a med can still be saved", as
   await button(page, "Add time").click();
   await page.getByLabel("Time 2", { exact: true }).fill("");
   await button(page, "Save").click();
-  await expect(page.getByRole("alert")).toHaveText("Enter a time, with hours and minutes.");
+  await expect(page.getByRole("alert")).toHaveText("What time? Add the hour and the minutes.");
   await page.getByLabel("Time 2", { exact: true }).fill("09:00");
   const mend = await failWrites(page);
   await button(page, "Save").click();

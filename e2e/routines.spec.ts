@@ -10,8 +10,8 @@ test("a routine is typed with Enter between steps, run, started fresh and finish
   await button(page, "New routine").click();
   await button(page, "Save").click();
   await expect(page.getByRole("alert")).toHaveText([
-    "This can't be empty.",
-    "This can't be empty.",
+    "This is still empty. A word or two will do.",
+    "This is still empty. A word or two will do.",
   ]);
   await page.getByRole("textbox", { name: "Name" }).fill("Shower");
   for (const [index, step] of ["towel", "soap", "dry", ""].entries()) {
@@ -40,6 +40,7 @@ test("steps move by drag or buttons, go by swipe or button, and keep their ticks
   await button(page, "Edit").click();
   const rows = shown(page, "step-row");
   await drag(page, rows.first().getByTestId("drag-handle"), { y: 115 });
+  await page.getByRole("textbox", { name: "Step 5" }).focus();
   await button(page, "Move up: Step 5").click();
   await drag(page, rows.first(), { x: -150 });
   await button(page, "Remove: Step 1").click();
@@ -57,7 +58,9 @@ test("a routine needs a step, and the browser's back asks before dropping an edi
   await button(page, "Edit").click();
   await button(page, "Remove: Step 1").click();
   await button(page, "Save").click();
-  await expect(page.getByRole("alert")).toHaveText("A routine has 1 to 20 steps.");
+  await expect(page.getByRole("alert")).toHaveText(
+    "That's more than 20 steps. A second routine can take the rest.",
+  );
   await page.evaluate(() => history.back());
   await button(page, "Keep editing").click();
   await expect(page).toHaveURL(/routines\/edit/);

@@ -17,6 +17,7 @@ import { dated } from "@/lib/rules/keepers";
 import type { Keeper } from "@/lib/rules/records";
 import { rowById } from "@/lib/rules/table";
 import { actions, useData, useDay, useFormats, useT } from "@/lib/store";
+import { capitalized } from "@/lib/store/when-words";
 
 function Summary({ keeper }: { keeper: Keeper }) {
   const t = useT();
@@ -27,15 +28,16 @@ function Summary({ keeper }: { keeper: Keeper }) {
   const [isAsking, setAsking] = useState(false);
   const reminder =
     keeper.reminderTime && t("keepers.remindsAt", { time: formats.time(keeper.reminderTime) });
+  const facts = [
+    words.every,
+    words.lastDone,
+    t("keepers.dueOn", { date: words.dueDate }),
+    reminder,
+  ];
   return (
     <View style={[surfaces.card, surfaces.padded]}>
-      <View>
-        <Text kind="label" ink="accent">
-          {words.dueIn}
-        </Text>
-        <Text kind="lead">{words.dueDate}</Text>
-      </View>
-      <Text ink="quiet">{[words.every, words.lastDone, reminder].filter(Boolean).join("\n")}</Text>
+      <Text kind="lead">{capitalized(words.dueIn)}</Text>
+      <Text ink="quiet">{facts.filter(Boolean).join("\n")}</Text>
       <View style={surfaces.buttons}>
         {item.stage !== "doneToday" && (
           <Button

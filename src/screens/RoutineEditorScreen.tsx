@@ -40,6 +40,7 @@ export function RoutineEditorScreen(props: EditorProps<Routine>) {
     keyName: "key",
   });
   const [addedId, setAddedId] = useState<string>();
+  const [currentId, setCurrentId] = useState<string>();
   const isFull = fields.length >= LIMITS.steps;
 
   function addSteps(index: number, texts: string[]) {
@@ -69,6 +70,8 @@ export function RoutineEditorScreen(props: EditorProps<Routine>) {
             index={index}
             isLast={index === fields.length - 1}
             autoFocus={step.id === addedId}
+            isCurrent={step.id === currentId && fields.length > 1}
+            onFocus={() => setCurrentId(step.id)}
             onMove={move}
             onRemove={remove}
             onMoreSteps={(texts) => addSteps(index + 1, texts)}

@@ -72,7 +72,7 @@ test("swiping is a shortcut for Let go and Add to routine", async () => {
   fireEvent(screen.getAllByTestId("spark-row")[0]!, "swipeableWillOpen", "right");
   await press("New routine");
   await press("Save");
-  expect(screen.getByText("This can't be empty.")).toBeOnTheScreen();
+  expect(screen.getByText("This is still empty. A word or two will do.")).toBeOnTheScreen();
   await type("Name", "Evening");
   await press("Save");
   expect([stored().sparks.map(({ status }) => status), stepTexts()]).toEqual([
@@ -97,7 +97,9 @@ test("the routine editor adds, drags, swipes and saves steps, and keeps the form
   await press("Add step");
   await type("Step 3", "x".repeat(81));
   await press("Save");
-  expect(screen.getByText("Keep it to 80 characters. This has 81.")).toBeOnTheScreen();
+  expect(
+    screen.getByText("That's 81 characters. Trim it to 80 and it will fit."),
+  ).toBeOnTheScreen();
   await type("Step 3", "d");
   phone.disk.reset(() => "fail");
   await press("Save");

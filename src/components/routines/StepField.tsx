@@ -22,6 +22,9 @@ type Props = {
   index: number;
   isLast: boolean;
   autoFocus: boolean;
+  /** Only the step that was typed in last has the buttons that move it. */
+  isCurrent: boolean;
+  onFocus(): void;
   onMove(from: number, to: number): void;
   onRemove(index: number): void;
   onEnter(index: number): void;
@@ -34,6 +37,8 @@ export function StepField({
   index,
   isLast,
   autoFocus,
+  isCurrent,
+  onFocus,
   onMove,
   onRemove,
   onEnter,
@@ -78,28 +83,33 @@ export function StepField({
             enterKeyHint="next"
             aria-invalid={!!error}
             value={value}
+            onFocus={onFocus}
             onChangeText={change}
             onEnter={() => value.trim() && onEnter(index)}
           />
           <FlawLine flaw={error?.message} limit={LIMITS.step} text={value} />
         </View>
         <View style={styles.buttons}>
-          <RoundButton
-            look="quiet"
-            icon="chevron-up"
-            label={t("routines.moveUp")}
-            about={label}
-            disabled={index === 0}
-            onPress={() => onMove(index, index - 1)}
-          />
-          <RoundButton
-            look="quiet"
-            icon="chevron-down"
-            label={t("routines.moveDown")}
-            about={label}
-            disabled={isLast}
-            onPress={() => onMove(index, index + 1)}
-          />
+          {isCurrent && (
+            <>
+              <RoundButton
+                look="quiet"
+                icon="chevron-up"
+                label={t("routines.moveUp")}
+                about={label}
+                disabled={index === 0}
+                onPress={() => onMove(index, index - 1)}
+              />
+              <RoundButton
+                look="quiet"
+                icon="chevron-down"
+                label={t("routines.moveDown")}
+                about={label}
+                disabled={isLast}
+                onPress={() => onMove(index, index + 1)}
+              />
+            </>
+          )}
           <RoundButton
             look="quiet"
             icon={remove.icon}

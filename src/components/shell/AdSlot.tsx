@@ -48,7 +48,7 @@ export function AdSlot({ ad, isCovered }: { ad: Ad; isCovered: boolean }) {
   const styles = useStyles();
   // Under an editor the ad is gone but its room is kept, so nothing jumps on the way back.
   return (
-    <View style={[styles.room, { height: ad.height + gap.m }]}>
+    <View style={[styles.room, { height: ad.height + gap.xs }]}>
       {!isCovered && (
         <View testID="ad-slot" role="complementary" aria-label={t("ad")} style={styles.placeholder}>
           <Text kind="caption" ink="quiet">
@@ -64,8 +64,7 @@ const useStyles = themed((palette) => ({
   room: {
     alignItems: "center",
     paddingHorizontal: gap.l,
-    paddingTop: gap.xs,
-    paddingBottom: gap.s,
+    paddingBottom: gap.xs,
     backgroundColor: palette.page,
   },
   placeholder: {

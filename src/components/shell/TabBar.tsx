@@ -84,7 +84,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
 const useStyles = themed((palette) => ({
   bar: { backgroundColor: palette.panel, borderTopWidth: 1, borderTopColor: palette.line },
   tabs: { flexDirection: "row", width: "100%", maxWidth: COLUMN, alignSelf: "center" },
-  tab: { flex: 1, alignItems: "center", gap: 2, paddingVertical: 6 },
+  tab: { flex: 1, alignItems: "center", paddingVertical: gap.xs },
   mark: { paddingHorizontal: gap.l, paddingVertical: gap.xs, borderRadius: corner.pill },
   current: { backgroundColor: palette.tint },
 }));

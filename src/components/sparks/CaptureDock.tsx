@@ -14,27 +14,31 @@ import { CaptureField } from "./CaptureField";
 function SparkCount() {
   const t = useT();
   const count = useData((data) => countSparks(data.sparks, "inbox"));
-  const justSaved = useCapture("justSaved");
   const isReady = usePhase() === "ready";
   return (
-    <View role="status" style={styles.status}>
-      <Tap
-        testID="spark-count"
-        accessibilityHint={t("capture.countHint")}
-        onPress={() => router.navigate("/sparks")}
-        style={styles.count}
-      >
-        <Icon name="sparkles-outline" size={18} />
-        <Text kind="strong" ink="accent">
-          {isReady ? t("capture.count", { count }) : t("lists.inbox.title")}
-        </Text>
-        <Icon name="chevron-forward" size={16} />
-      </Tap>
-      {justSaved !== "" && (
-        <View style={styles.saved}>
+    <Tap
+      testID="spark-count"
+      accessibilityHint={t("capture.countHint")}
+      onPress={() => router.navigate("/sparks")}
+      style={styles.count}
+    >
+      <Icon name="file-tray-outline" />
+      <Text kind="label" ink="accent" style={styles.centred}>
+        {isReady ? t("capture.count", { count }) : t("lists.inbox.title")}
+      </Text>
+    </Tap>
+  );
+}
+
+function JustSaved() {
+  const words = useCapture("justSaved");
+  return (
+    <View role="status">
+      {words !== "" && (
+        <View testID="just-saved" style={styles.saved}>
           <Icon name="checkmark" size={16} ink="quiet" />
           <Text kind="note" ink="quiet" numberOfLines={1}>
-            {justSaved}
+            {words}
           </Text>
         </View>
       )}
@@ -46,29 +50,28 @@ export function CaptureDock() {
   const surfaces = useSurfaces();
   return (
     <View style={[surfaces.ruled, styles.dock]}>
-      <SparkCount />
-      <CaptureField />
+      <JustSaved />
+      <CaptureField beside={<SparkCount />} />
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  dock: { paddingHorizontal: gap.l, paddingBottom: gap.s },
-  status: { flexDirection: "row", alignItems: "center" },
+  dock: { paddingLeft: gap.s, paddingRight: gap.l, paddingVertical: gap.s },
   saved: {
-    flex: 1,
     flexDirection: "row",
     alignItems: "center",
-    justifyContent: "flex-end",
     gap: gap.xs,
-    paddingHorizontal: gap.s,
+    paddingLeft: gap.s,
+    paddingBottom: gap.s,
   },
   count: {
-    flexDirection: "row",
     alignItems: "center",
-    gap: gap.s,
+    justifyContent: "center",
+    minWidth: 70,
     maxWidth: "100%",
-    paddingHorizontal: gap.s,
-    borderRadius: corner.pill,
+    minHeight: 50,
+    borderRadius: corner.m,
   },
+  centred: { textAlign: "center" },
 });

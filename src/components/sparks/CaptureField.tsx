@@ -1,5 +1,5 @@
 import { useIsFocused } from "expo-router";
-import { useEffect, useRef, useState } from "react";
+import { useEffect, useRef, useState, type ReactNode } from "react";
 import { useWindowDimensions, View, type TextInput } from "react-native";
 
 import { actions, useCapture, useDraft, useT } from "@/lib/store";
@@ -12,7 +12,7 @@ import { CaptureHint } from "./CaptureHint";
 
 const MOST_LINES = 4;
 
-export function CaptureField() {
+export function CaptureField({ beside }: { beside: ReactNode }) {
   const t = useT();
   const styles = useStyles();
   const text = useDraft<string>("capture") ?? "";
@@ -42,31 +42,37 @@ export function CaptureField() {
   return (
     <>
       <CaptureHint text={text} sentBlank={sentBlank} onSend={send} />
-      <View style={[styles.pill, hasFocus && styles.focused]}>
-        <Input
-          {...keys}
-          ref={input}
-          multiline
-          label={t("capture.label")}
-          placeholder={t("capture.label")}
-          enterKeyHint="send"
-          value={text}
-          onEnter={submit}
-          onFocus={() => setHasFocus(true)}
-          onBlur={() => setHasFocus(false)}
-          style={[
-            styles.input,
-            { maxHeight: lines * lettering.body.lineHeight * fontScale + gap.xl },
-          ]}
-        />
-        <RoundButton look="solid" icon="arrow-up" label={t("capture.send")} onPress={send} />
+      <View style={styles.line}>
+        {beside}
+        <View style={[styles.pill, hasFocus && styles.focused]}>
+          <Input
+            {...keys}
+            ref={input}
+            multiline
+            label={t("capture.label")}
+            placeholder={t("capture.label")}
+            enterKeyHint="send"
+            value={text}
+            onEnter={submit}
+            onFocus={() => setHasFocus(true)}
+            onBlur={() => setHasFocus(false)}
+            style={[
+              styles.input,
+              { maxHeight: lines * lettering.body.lineHeight * fontScale + gap.xl },
+            ]}
+          />
+          <RoundButton look="solid" icon="arrow-up" label={t("capture.send")} onPress={send} />
+        </View>
       </View>
     </>
   );
 }
 
 const useStyles = themed((palette) => ({
+  line: { flexDirection: "row", flexWrap: "wrap", alignItems: "flex-end", columnGap: gap.xs },
   pill: {
+    flexGrow: 1,
+    flexBasis: 220,
     flexDirection: "row",
     alignItems: "flex-end",
     gap: gap.s,

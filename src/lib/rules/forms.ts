@@ -27,7 +27,7 @@ export const routineForm = v.object({
     v.array(stepRow),
     v.transform(withoutUnusedRow),
     v.array(v.object({ ...stepRow.entries, text: routineStepSchema.entries.text })),
-    v.minLength(1, flaw("stepCount")),
+    v.minLength(1, flaw("noStep")),
     v.maxLength(LIMITS.steps, flaw("stepCount")),
   ),
 });

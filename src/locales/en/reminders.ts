@@ -78,6 +78,7 @@ export const reminders = {
     reminderTimeHint: "Optional. One reminder, on the day it's due.",
     remindsAt: "reminder at {time}",
     ready: "Ready when you are",
+    dueOn: "due date: {date}",
     dueToday: "due today",
     dueIn: "due in {span}",
     doneToday: "last done today",

@@ -54,7 +54,7 @@ export const sparks = {
     addTo: "Add to {name}",
     full_one: "Full: {count} step",
     full_other: "Full: {count} steps",
-    shorten: "A step holds {limit} characters. The spark keeps all its words.",
+    shorten: "Here it is in {limit} characters, to fit a step. The spark keeps all its words.",
     step: "Step",
     hasStep: "Already has this step",
   },

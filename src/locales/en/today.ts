@@ -43,7 +43,7 @@ export const today = {
     steps_other: "{count} steps",
     step: "Step {number}",
     addStep: "Add step",
-    full: "That's the most a routine holds: {limit} steps.",
+    full: "This one is full at {limit} steps. A second routine can take more.",
     moveUp: "Move up",
     moveDown: "Move down",
     progress: "{ticked} of {total}",

@@ -78,6 +78,7 @@ export const reminders = {
     reminderTimeHint: "Opcional. Un solo aviso, el día que toca.",
     remindsAt: "recordatorio: {time}",
     ready: "Cuando quieras",
+    dueOn: "fecha prevista: {date}",
     dueToday: "toca hoy",
     dueIn: "toca en {span}",
     doneToday: "hecha hoy",

@@ -52,7 +52,8 @@ export const sparks = {
     addTo: "Añadir a {name}",
     full_one: "Llena: {count} paso",
     full_other: "Llena: {count} pasos",
-    shorten: "En un paso caben {limit} caracteres. La chispa conserva todas sus palabras.",
+    shorten:
+      "Aquí va en {limit} caracteres, para que quepa en un paso. La chispa conserva todas sus palabras.",
     step: "Paso",
     hasStep: "Ya tiene este paso",
   },

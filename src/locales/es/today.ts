@@ -43,7 +43,7 @@ export const today = {
     steps_other: "{count} pasos",
     step: "Paso {number}",
     addStep: "Añadir paso",
-    full: "Es lo máximo que cabe en una rutina: {limit} pasos.",
+    full: "Con {limit} pasos ya está llena. Puedes seguir en otra rutina.",
     moveUp: "Subir",
     moveDown: "Bajar",
     progress: "{ticked} de {total}",

@@ -73,6 +73,7 @@ export const reminders = {
     reminderTimeHint: "可选。在到期当天提醒一次。",
     remindsAt: "{time} 提醒",
     ready: "准备好了再做",
+    dueOn: "到期日：{date}",
     dueToday: "今天到期",
     dueIn: "{span}后到期",
     doneToday: "今天做过",

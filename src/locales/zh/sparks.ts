@@ -41,7 +41,7 @@ export const sparks = {
   chooser: {
     addTo: "加入“{name}”",
     full_other: "已满：{count} 个步骤",
-    shorten: "一个步骤最多 {limit} 个字。闪念会保留全文。",
+    shorten: "为了放进一个步骤，先缩到了 {limit} 个字以内。闪念会保留全文。",
     step: "步骤",
     hasStep: "已有这个步骤",
   },

@@ -42,7 +42,7 @@ export const today = {
     steps_other: "{count} 个步骤",
     step: "步骤 {number}",
     addStep: "添加步骤",
-    full: "一个流程最多 {limit} 个步骤。",
+    full: "{limit} 个步骤已经满了，更多的可以放进另一个流程。",
     moveUp: "上移",
     moveDown: "下移",
     progress: "{ticked} / {total}",

@@ -13,6 +13,7 @@ export type Flaw =
   | "dayPassed"
   | "timePassed"
   | "intervalCount"
+  | "noStep"
   | "stepCount"
   | "timeCount"
   | "noWeekday";
