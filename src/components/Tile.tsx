@@ -1,5 +1,5 @@
 import type { ReactNode } from "react";
-import { View } from "react-native";
+import { useWindowDimensions, View } from "react-native";
 
 import { corner, gap, themed } from "@/theme";
 
@@ -7,11 +7,19 @@ import { Icon, type IconName } from "./Icon";
 import { Tap, type TapProps } from "./Tap";
 import { Text } from "./Text";
 
+const LEAST_WIDTH = 68;
+
 /** An icon over its label. Tiles share their row evenly, so each is always in the same place. */
 export function Tile({ icon, label, ...rest }: TapProps & { icon: IconName; label: string }) {
   const styles = useStyles();
+  const { fontScale } = useWindowDimensions();
   return (
-    <Tap aria-label={label} {...rest} style={styles.tile} heldStyle={styles.held}>
+    <Tap
+      aria-label={label}
+      {...rest}
+      style={[styles.tile, { flexBasis: LEAST_WIDTH * fontScale }]}
+      heldStyle={styles.held}
+    >
       <Icon name={icon} />
       <Text kind="label" style={styles.label}>
         {label}
@@ -33,7 +41,7 @@ const useStyles = themed((palette) => ({
   row: { flexDirection: "row", flexWrap: "wrap" },
   tile: {
     flexGrow: 1,
-    minWidth: "24%",
+    minWidth: "auto",
     maxWidth: "100%",
     alignItems: "center",
     gap: gap.xs,

@@ -78,19 +78,15 @@ function TodaysPick({ pick }: { pick: OneThing }) {
             style={styles.main}
           />
         )}
-        <Button
-          small
-          look="quiet"
-          label={t("oneThing.change")}
-          onPress={openPicker}
-          style={status === "done" && styles.link}
-        />
-        <Button
-          small
-          look="quiet"
-          label={t("oneThing.clear")}
-          onPress={() => actions.oneThing.clear(id)}
-        />
+        <View style={[surfaces.buttons, styles.lesser, status === "done" && styles.link]}>
+          <Button small look="quiet" label={t("oneThing.change")} onPress={openPicker} />
+          <Button
+            small
+            look="quiet"
+            label={t("oneThing.clear")}
+            onPress={() => actions.oneThing.clear(id)}
+          />
+        </View>
       </View>
     </>
   );
@@ -101,6 +97,7 @@ const useStyles = themed((palette) => ({
   warm: { backgroundColor: palette.tint, borderColor: palette.accent },
   stage: { flexDirection: "row", alignItems: "center", gap: gap.s },
   actions: { marginTop: gap.xs },
+  lesser: { maxWidth: "100%", gap: 0 },
   main: { flexGrow: 1 },
   link: { alignSelf: "flex-start", marginLeft: -gap.s },
 }));

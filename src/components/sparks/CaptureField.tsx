@@ -1,6 +1,6 @@
 import { useIsFocused } from "expo-router";
 import { useEffect, useRef, useState, type ReactNode } from "react";
-import { useWindowDimensions, View, type TextInput } from "react-native";
+import { Platform, useWindowDimensions, View, type TextInput } from "react-native";
 
 import { actions, useCapture, useDraft, useT } from "@/lib/store";
 import { gap, lettering, themed } from "@/theme";
@@ -36,8 +36,8 @@ export function CaptureField({ beside }: { beside: ReactNode }) {
     input.current?.focus();
   }
 
-  // On iOS an emptied field can keep the height that it had.
-  const lines = text ? MOST_LINES : 1;
+  // An emptied native field can keep the height that it had.
+  const lines = text || Platform.OS === "web" ? MOST_LINES : 1;
 
   return (
     <>

@@ -69,7 +69,7 @@ export const sparks = {
       unfinishedPick: "Your one thing. It returns to the inbox if you drop it.",
       gone: "Added to a routine, since deleted",
       done: "Done",
-      keeper: "Became the keeper {name}",
+      keeper: "Became the keeper “{name}”",
     },
     sinceDeleted: "{where}, since deleted",
     broughtBackFrom: {

@@ -68,7 +68,7 @@ export const sparks = {
       unfinishedPick: "Tu cosa del día. Vuelve a la bandeja si la dejas.",
       gone: "Añadida a una rutina ya eliminada",
       done: "Hecha",
-      keeper: "Pasó a ser la periódica {name}",
+      keeper: "Pasó a ser la periódica «{name}»",
     },
     sinceDeleted: "{where}, ya eliminada",
     broughtBackFrom: {
@@ -104,7 +104,7 @@ export const sparks = {
   },
   round: {
     title: "Ordenar unas",
-    skip: "Saltar",
+    skip: "Pasar",
     ended: "Con eso basta por ahora.",
     restCanWait: "Las demás pueden esperar lo que haga falta.",
     more: "Cinco más",
@@ -117,7 +117,7 @@ export const sparks = {
     later: "Apartada · {when}",
     added: "Añadida a {name}",
     keeper: "Ya es una periódica",
-    skipped: "Saltada por ahora",
+    skipped: "Queda para otro momento",
     deleted: "Eliminada",
   },
   sortedMany: {
