@@ -58,9 +58,7 @@ test("a routine needs a step, and the browser's back asks before dropping an edi
   await button(page, "Edit").click();
   await button(page, "Remove: Step 1").click();
   await button(page, "Save").click();
-  await expect(page.getByRole("alert")).toHaveText(
-    "That's more than 20 steps. A second routine can take the rest.",
-  );
+  await expect(page.getByRole("alert")).toHaveText("Add a first step, however small.");
   await page.evaluate(() => history.back());
   await button(page, "Keep editing").click();
   await expect(page).toHaveURL(/routines\/edit/);

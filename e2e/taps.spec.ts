@@ -69,7 +69,9 @@ for (const viewport of [
     }) => {
       test.slow();
       await page.setViewportSize(viewport);
-      await page.addInitScript(() => Object.defineProperty(Notification, "permission", { value: "denied" }));
+      await page.addInitScript(() =>
+        Object.defineProperty(Notification, "permission", { value: "denied" }),
+      );
       page.on("filechooser", () => {});
       async function afterTaps(spots: Spot[]) {
         await store(page, TOURED);
