@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from "react";
+import { useState, type ReactElement, type ReactNode } from "react";
 import { Pressable } from "react-native";
 import { Gesture } from "react-native-gesture-handler";
 import ReorderableList, { useReorderableDrag } from "react-native-reorderable-list";
@@ -6,6 +6,8 @@ import ReorderableList, { useReorderableDrag } from "react-native-reorderable-li
 import { LIMITS } from "@/lib/rules/limits";
 
 import { WINDOWED } from "../List";
+
+const HOLD_MS = 250;
 
 export type DragListProps<T> = {
   rows: T[];
@@ -18,7 +20,7 @@ export type DragListProps<T> = {
 
 export function DragList<T>({ rows, keyOf, renderRow, onMove, header, footer }: DragListProps<T>) {
   // Sideways movement is left to the rows' swipe.
-  const upOrDown = Gesture.Pan().activeOffsetY([-8, 8]).failOffsetX([-12, 12]);
+  const [upOrDown] = useState(() => Gesture.Pan().activeOffsetY([-8, 8]).failOffsetX([-12, 12]));
   return (
     <ReorderableList
       {...WINDOWED}
@@ -34,11 +36,14 @@ export function DragList<T>({ rows, keyOf, renderRow, onMove, header, footer }: 
   );
 }
 
-/** Rows have buttons for moving too, so screen readers skip the handle. */
+/**
+ * A drag begins with a hold. Begun on touch, it could start after a quick tap had ended, and then
+ * nothing would end it. Rows have buttons for moving too, so screen readers skip the handle.
+ */
 export function DragHandle({ children }: { children: ReactNode }) {
   const drag = useReorderableDrag();
   return (
-    <Pressable aria-hidden testID="drag-handle" onPressIn={drag}>
+    <Pressable aria-hidden testID="drag-handle" delayLongPress={HOLD_MS} onLongPress={drag}>
       {children}
     </Pressable>
   );
