@@ -159,8 +159,14 @@ export function returnStrandedWords(data: Data, context: Context): Outcome {
   return changes.length ? accept(combine(...changes)) : refuse("nothingToDo");
 }
 
-export function startOneThing(data: Data, id: string, { now }: Context): Outcome {
-  const pick = rowById(data.oneThings, id);
+/** A button can outlast its pick or its day, as on a widget that has yet to be redrawn. */
+function ifTodays(data: Data, id: string, today: string) {
+  const pick = pickOn(data.oneThings, today);
+  return pick?.id === id ? pick : undefined;
+}
+
+export function startOneThing(data: Data, id: string, { now, today }: Context): Outcome {
+  const pick = ifTodays(data, id, today);
   if (pick?.status !== "picked") return refuse("nothingToDo");
   return accept({ put: { oneThings: [{ ...pick, status: "started", startedAt: isoOf(now) }] } });
 }
@@ -177,7 +183,7 @@ export function finished(data: Data, pick: OneThing, context: Context): Change {
 }
 
 export function finishOneThing(data: Data, id: string, context: Context): Outcome<string> {
-  const pick = rowById(data.oneThings, id);
+  const pick = ifTodays(data, id, context.today);
   if (pick?.status !== "started") return refuse("nothingToDo");
   const keeper = pick.sourceType === "keeper" && markKeeperDone(data, pick.sourceId ?? "", context);
   const change = combine(
