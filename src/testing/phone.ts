@@ -4,6 +4,7 @@ import type { ChosenFile } from "@/lib/device/files";
 import { createLocalReminders } from "@/lib/device/local-reminders";
 import { otherCopies } from "@/lib/device/other-copies";
 import type { Region } from "@/lib/device/region";
+import type { Incoming } from "@/lib/rules/incoming";
 import { CAPABILITIES } from "@/lib/rules/reminder-plan";
 import { topSparks } from "@/lib/rules/spark-lists";
 import type { Backup } from "@/lib/storage/backup";
@@ -27,6 +28,7 @@ export class Phone {
   readonly copied: string[] = [];
   readonly openedUrls: string[] = [];
   readonly savedFiles: { name: string; text: string }[] = [];
+  readonly incoming: Incoming[] = [];
   fileToChoose: ChosenFile | null = null;
   private readonly connectionListeners = new Set<(online: boolean) => void>();
   private ids = 0;
@@ -80,6 +82,7 @@ export class Phone {
       newId: () => `00000000-0000-4000-8000-${String(++this.ids).padStart(12, "0")}`,
       otherCopies,
       onBackgroundWake: async () => {},
+      takeIncoming: () => this.incoming.shift() ?? {},
       copyText: async (text) => this.copied.push(text) > 0,
       openUrl: async (url) => this.openedUrls.push(url),
       watchConnection: (listener) => {

@@ -1,6 +1,12 @@
 import type * as Linking from "expo-linking";
 import { act, fireEvent, renderRouter, screen } from "expo-router/testing-library";
-import { AppState, Platform, type AppStateStatus, type EmitterSubscription } from "react-native";
+import {
+  AppState,
+  Platform,
+  type AppStateEvent,
+  type AppStateStatus,
+  type EmitterSubscription,
+} from "react-native";
 
 import type { Backup } from "@/lib/storage/backup";
 import { app, launch } from "@/lib/store/running";
@@ -22,41 +28,73 @@ export const pass = (ms = 0) =>
   });
 
 let view: { unmount(): void } | undefined;
-const stateListeners = new Set<(state: AppStateStatus) => void>();
+let running: Phone;
+const stateListeners = new Set<{ event: AppStateEvent; listener(state: AppStateStatus): void }>();
 const linkListeners = new Set<(event: { url: string }) => void>();
 
 beforeEach(() => {
-  jest
-    .spyOn(jest.requireMock<typeof Linking>("expo-linking"), "addEventListener")
-    .mockImplementation((_, listener) => {
-      linkListeners.add(listener);
-      return { remove: () => void linkListeners.delete(listener) } as EmitterSubscription;
-    });
+  const linking = jest.requireMock<typeof Linking>("expo-linking");
+  jest.spyOn(linking, "createURL").mockImplementation((path) => `dailydo://${path}`);
+  jest.spyOn(linking, "addEventListener").mockImplementation((_, listener) => {
+    linkListeners.add(listener);
+    return { remove: () => void linkListeners.delete(listener) } as EmitterSubscription;
+  });
   view = undefined;
-  jest.spyOn(AppState, "addEventListener").mockImplementation((_, listener) => {
-    stateListeners.add(listener);
-    return { remove: () => void stateListeners.delete(listener) };
+  jest.spyOn(AppState, "addEventListener").mockImplementation((event, listener) => {
+    const entry = { event, listener };
+    stateListeners.add(entry);
+    return { remove: () => void stateListeners.delete(entry) };
   });
 });
 
-/** Starts the real routes on this phone. An app that was running is killed first. */
-export async function openApp(phone: Phone, path = "/") {
-  const device = phone.device();
+export function closeScreens() {
   view?.unmount();
+  view = undefined;
+}
+
+/** Starts the store on this phone, with no screens. An app that was running is killed first. */
+export function startProcess(phone: Phone) {
+  const device = phone.device();
+  closeScreens();
+  stateListeners.clear();
+  running = phone;
   launch(device);
-  view = renderRouter("src/app", { initialUrl: path });
+}
+
+/** With no `path`, the router asks the system what the app was started with. */
+export async function showScreens(path?: string) {
+  view = renderRouter("src/app", { initialUrl: path ?? (null as never) });
   await pass();
 }
 
+/** Starts the real routes on this phone, in a new process. */
+export async function openApp(phone: Phone, path = "/") {
+  startProcess(phone);
+  await showScreens(path);
+}
+
+function emitState(name: AppStateEvent, state: AppStateStatus) {
+  act(() => stateListeners.forEach(({ event, listener }) => event === name && listener(state)));
+}
+
 export async function moveApp(state: AppStateStatus) {
-  act(() => stateListeners.forEach((listener) => listener(state)));
+  emitState("change", state);
+  await pass();
+}
+
+/** Android reports the window's focus apart from the app's state. */
+export const moveWindow = (event: "focus" | "blur") => emitState(event, "active");
+
+/** React Native's event for a link, without what Expo's native modules do with it. */
+export async function emitLink(url: string) {
+  await act(async () => linkListeners.forEach((listener) => listener({ url })));
   await pass();
 }
 
 /** A link that reaches the running app. */
 export async function openLink(url: string) {
-  await act(async () => linkListeners.forEach((listener) => listener({ url })));
-  await pass();
+  running.incoming.push({ url });
+  await emitLink(url);
 }
 
 const startingWith = (label: string) => new RegExp(`^${label}(?![a-z])`);

@@ -4,11 +4,13 @@ import { useEffect } from "react";
 import { actions, useCapture, usePhase, useTappedLink } from "@/lib/store";
 
 import { closeSheet } from "../close-sheet";
+import { raiseKeyboardWithWindow } from "../platform/raise-keyboard";
 
 const HOME = "(tabs)/(home)";
+const IN_TABS = /^\/(sparks|(routines|meds|keepers|settings)\/?(\?|$))/;
 
 /**
- * Home and the inbox lie beneath every other screen, and the router would open second copies. So
+ * The tabs and the inbox lie beneath every other screen, and the router would open second copies. So
  * the screens above close first, a stack at a time, with their drafts kept.
  */
 const onceUncovered = (screen: string, go: () => void) =>
@@ -32,12 +34,16 @@ export function RouteWatcher() {
   }, [wantsCapture, screen]);
 
   useEffect(() => {
+    if (wantsCapture) raiseKeyboardWithWindow();
+  }, [wantsCapture]);
+
+  useEffect(() => {
     if (!link || !isReady) return;
     function go() {
       actions.shell.tookLink();
       router.navigate(link as Href, { withAnchor: true });
     }
-    if (link.startsWith("/sparks")) onceUncovered(screen, go);
+    if (IN_TABS.test(link)) onceUncovered(screen, go);
     else closeSheet(go);
   }, [link, isReady, screen]);
 

@@ -1,6 +1,7 @@
 import { createStore } from "zustand/vanilla";
 
 import { accept } from "../rules/data";
+import { readIncoming } from "../rules/incoming";
 import { createWriter } from "../storage/writer";
 import { sayMedsUnreadable } from "./apply-plan";
 import { createCapture } from "./capture";
@@ -33,7 +34,7 @@ export function createApp(device: Device) {
   const capture = createCapture(device, drafts, ledger);
   const damage = createDamageNotice(ledger);
   const reminders = createReminderSync(device, ledger, clock, locale);
-  /** The route of a tapped notification, until the router takes it. */
+  /** The route of a tapped notification or link, until the router takes it. */
   const tappedLink = createStore<string | null>(() => null);
   let turn: Promise<void> | undefined;
   let hasBeenInFront = false;
@@ -59,8 +60,19 @@ export function createApp(device: Device) {
   function open(link: string | undefined) {
     // A tap can come before the app is in front, and a repeat's link is read by the clock.
     clock.refresh();
-    // The notice that asks to open the app has done its job, and must not close an editor.
+    // One that only asks to open the app has done its job, and must not close an editor.
     if (link && link !== "/") tappedLink.setState(link);
+  }
+
+  /** Another app wrote the share, and one that cannot be read must not stop the rest of an open. */
+  function receive() {
+    try {
+      const { capture: words, route } = readIncoming(device.takeIncoming());
+      if (words !== undefined) capture.offer(words);
+      if (route) open(route);
+    } catch (error) {
+      device.crashes.report("load", error);
+    }
   }
 
   /** Unreadable data must not read as "no meds", so then the alarms stay as they are. */
@@ -72,12 +84,14 @@ export function createApp(device: Device) {
     await work();
   }
 
+  const syncInBackground = () => inBackground(reminders.sync);
+
   device.reminders.listen({
     tapped: open,
     delivered: (fireAt) => inBackground(() => reminders.afterDelivery(fireAt)),
-    dismissed: () => inBackground(reminders.sync),
+    dismissed: syncInBackground,
   });
-  device.onBackgroundWake(() => inBackground(reminders.sync)).catch(reportFault);
+  device.onBackgroundWake(syncInBackground).catch(reportFault);
   const loaded = load();
   void capture.resume();
 
@@ -95,6 +109,10 @@ export function createApp(device: Device) {
     tappedLink,
     loaded,
     load,
+    receive,
+    syncInBackground,
+    /** Each clears something outside the app that shows the user's words. */
+    outsideCopies: new Set<() => Promise<void>>(),
     sparks: sparkActions({ ledger, drafts, toasts, locale, reminders }),
     links: linkActions(device, toasts),
     oneThing: oneThingActions(ledger),
@@ -114,6 +132,7 @@ export function createApp(device: Device) {
       const isColdStart = !hasBeenInFront;
       hasBeenInFront = true;
       if (isColdStart) device.reminders.launchLink().then(open, reportFault);
+      receive();
       locale.refresh();
       await Promise.all([
         lifecycle.enterFront(),

@@ -5,6 +5,7 @@ import type { Files } from "../device/files";
 import type { OtherCopies } from "../device/other-copies";
 import type { Region } from "../device/region";
 import type { Reminders } from "../device/reminders";
+import type { Incoming } from "../rules/incoming";
 import type { Disk } from "../storage/disk";
 
 /** All that the store needs from outside. Tests and the benchmark bring their own. */
@@ -16,6 +17,7 @@ export type Device = {
   ads: AdSource;
   feedback: Feedback;
   otherCopies: OtherCopies;
+  takeIncoming(): Incoming;
   copyText(text: string): Promise<boolean>;
   openUrl(url: string): Promise<unknown>;
   onBackgroundWake(work: () => Promise<void>): Promise<void>;

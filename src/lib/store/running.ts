@@ -21,6 +21,7 @@ const actionsOf = ({ device, drafts, capture, toasts, reminders, ...app }: App) 
   shell: {
     enterFront: app.enterFront,
     leaveFront: app.leaveFront,
+    receive: app.receive,
     tookFocus: () => capture.state.setState({ wantsFocus: false }),
     tookLink: () => app.tappedLink.setState(null),
     setScreen: device.crashes.setScreen,
@@ -34,7 +35,7 @@ const actionsOf = ({ device, drafts, capture, toasts, reminders, ...app }: App) 
   newId: device.newId,
 });
 
-/** The one app, shared by the screens and by notification events. */
+/** The one app, shared by the screens, the widget and notification events. */
 export let app: App;
 export let actions: ReturnType<typeof actionsOf>;
 

@@ -7,6 +7,7 @@ import { placeholderAds } from "../device/ads";
 import { onBackgroundWake } from "../device/background-wake";
 import { watchConnection } from "../device/connection";
 import { systemFeedback } from "../device/feedback";
+import { takeIncoming } from "../device/incoming";
 import { otherCopies } from "../device/other-copies";
 import { systemRegion } from "../device/region";
 import { createSystemCrashReports } from "../device/system-crash-reports";
@@ -26,6 +27,7 @@ export const systemDevice = (): Device => ({
   newId: randomUUID,
   otherCopies,
   onBackgroundWake,
+  takeIncoming,
   copyText: (text) => setStringAsync(text),
   openUrl: (url) => Linking.openURL(url),
   watchConnection,

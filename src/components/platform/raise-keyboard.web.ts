@@ -1,0 +1,2 @@
+/** A browser decides for itself when the keyboard shows. */
+export function raiseKeyboardWithWindow() {}
