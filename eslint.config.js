@@ -4,7 +4,7 @@ const expo = require("eslint-config-expo/flat");
 /** Each layer may import only from the rows below it. */
 const LAYERS = [
   ["app"],
-  ["screens"],
+  ["screens", "widgets"],
   ["components"],
   ["lib/store"],
   ["lib/storage", "lib/device"],
@@ -17,7 +17,8 @@ const zones = LAYERS.flatMap((row, index) =>
     from: [...LAYERS.slice(0, index + 1).flat(), "testing"]
       .filter((other) => other !== layer)
       .map((other) => `./src/${other}`),
-    message: "Imports run one way: app, screens, components, store, storage and device, rules.",
+    message:
+      "Imports run one way: app, screens and widgets, components, store, storage and device, rules.",
   })),
 );
 
@@ -54,7 +55,7 @@ module.exports = defineConfig([
     },
   },
   {
-    files: ["src/{app,screens,components}/**"],
+    files: ["src/{app,screens,widgets,components}/**"],
     ignores: ["**/*.test.*"],
     rules: {
       "no-restricted-imports": [

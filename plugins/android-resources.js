@@ -16,3 +16,15 @@ exports.withAndroidResources = (config, files) =>
       return modded;
     },
   ]);
+
+/** A string that the launcher reads for itself, in the device's language or else in English. */
+exports.withAndroidString = (config, name, byLanguage) =>
+  exports.withAndroidResources(
+    config,
+    Object.fromEntries(
+      Object.entries(byLanguage).map(([language, text]) => [
+        `${language === "en" ? "values" : `values-${language}`}/${name}.xml`,
+        `<resources><string name="${name}">${text}</string></resources>`,
+      ]),
+    ),
+  );

@@ -1,9 +1,9 @@
 const { AndroidConfig, withAndroidManifest } = require("expo/config-plugins");
 
-const { withAndroidResources } = require("./android-resources");
+const { withAndroidResources, withAndroidString } = require("./android-resources");
 
-// The launcher reads these itself, in the device's language. Spanish and Chinese are model-translated.
-const LABELS = { values: "New spark", "values-es": "Nueva chispa", "values-zh": "新闪念" };
+// Spanish and Chinese are model-translated.
+const LABELS = { en: "New spark", es: "Nueva chispa", zh: "新闪念" };
 const SHORTCUTS = "android.app.shortcuts";
 
 /** A long press on the launcher icon offers "New spark", which opens the capture field. */
@@ -16,12 +16,9 @@ module.exports = function withSparkShortcut(config) {
   </shortcut>
 </shortcuts>`,
   };
-  for (const [folder, label] of Object.entries(LABELS)) {
-    files[`${folder}/spark_shortcut.xml`] =
-      `<resources><string name="new_spark">${label}</string></resources>`;
-  }
+  const labelled = withAndroidString(config, "new_spark", LABELS);
 
-  return withAndroidManifest(withAndroidResources(config, files), (modded) => {
+  return withAndroidManifest(withAndroidResources(labelled, files), (modded) => {
     const activity = AndroidConfig.Manifest.getMainActivityOrThrow(modded.modResults);
     activity["meta-data"] = [
       ...(activity["meta-data"] ?? []).filter(({ $ }) => $["android:name"] !== SHORTCUTS),

@@ -12,6 +12,7 @@ const STEPS = [
   scripts["build:web"],
   scripts["test:browser"],
   scripts["build:native"] + bytecode,
+  scripts["test:bundles"],
 ];
 
 const env = { ...process.env, EXPO_OFFLINE: "1", EXPO_NO_TELEMETRY: "1" };

@@ -2,6 +2,7 @@ import { chromium } from "@playwright/test";
 
 import { path } from "../assets/spark.json";
 import { launchOptions } from "./chromium";
+import { drawWidgetPreview } from "./widget-preview";
 
 const GREEN = "#2C5745";
 const CREAM = "#FFF9EC";
@@ -28,6 +29,7 @@ async function drawIcons() {
     );
     await page.screenshot({ path: `assets/${name}.png`, omitBackground: true });
   }
+  await drawWidgetPreview(browser);
   await browser.close();
 }
 

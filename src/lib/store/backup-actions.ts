@@ -28,6 +28,7 @@ export function backupActions({
   reminders,
   load,
   catchUp,
+  outsideCopies,
 }: App = app) {
   function faultWords(error: unknown) {
     const { fault, where } =
@@ -112,6 +113,7 @@ export function backupActions({
         ledger.purge(),
         device.reminders.cancelAll(),
         device.files.clearCopies(),
+        ...[...outsideCopies].map((clear) => clear()),
       ]);
       const failed = steps.find((step) => step.status === "rejected");
       if (failed) device.crashes.report("save", failed.reason);

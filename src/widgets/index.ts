@@ -1,0 +1,2 @@
+/** Only Android has the widget, and the other bundles hold none of its code. */
+export function registerWidget() {}
