@@ -19,7 +19,7 @@ const onPhone = (platform) => ({
   ...shared,
   displayName: platform,
   preset: `jest-expo/${platform}`,
-  testMatch: ["**/*.phone.test.ts?(x)"],
+  testMatch: ["**/*.phone.test.ts?(x)", `**/*.${platform}.test.ts?(x)`],
   transform: babel(platform),
   transformIgnorePatterns: [
     "/node_modules/(?!(@?react-native|@?expo|@notifee|@bugsnag|standard-navigation))",
@@ -33,7 +33,7 @@ module.exports = {
     {
       ...shared,
       displayName: "logic",
-      testMatch: ["**/*.test.ts", "!**/*.phone.test.ts"],
+      testMatch: ["**/*.test.ts", "!**/*.{phone,android,ios}.test.ts"],
       transform: babel("android"),
       transformIgnorePatterns: ["/node_modules/(?!expo/)"],
     },

@@ -13,6 +13,7 @@ jest.mock("react-native-reanimated/mock", () => ({
   useFrameCallback: () => ({ setActive() {} }),
 }));
 // Metro takes this from source, where its worklets can be found.
+jest.mock("react-native-gesture-handler", () => require("react-native-gesture-handler/src"));
 jest.mock("react-native-gesture-handler/ReanimatedSwipeable", () =>
   require("react-native-gesture-handler/src/components/ReanimatedSwipeable"),
 );
@@ -22,12 +23,22 @@ jest.mock("@react-native-community/netinfo", () =>
 
 jest.mock("react-native/Libraries/Modal/Modal", () => require("./FakeModal"));
 
+jest.mock(
+  "../../node_modules/expo-linking/build/ExpoLinking",
+  () => require("./fake-intents").ExpoLinking,
+);
+jest.mock(
+  "../../node_modules/expo-sharing/build/SharingNativeModule",
+  () => require("./fake-intents").ExpoSharing,
+);
+
 // The Android pickers look for their native halves on import.
 for (const name of ["DatePicker", "TimePicker", "MaterialDatePicker", "MaterialTimePicker"])
   NativeModules[`RNC${name}`] = {};
 
-/** notifee keeps this object for good, so each test's double is assigned into it. */
+// The libraries keep these objects for good, so each test's doubles are assigned into them.
 NativeModules.NotifeeApiModule = { ANDROID_API_LEVEL: 34, addListener() {}, removeListeners() {} };
+NativeModules.AndroidWidget = {};
 
 export const headlessTasks = new Map<string, () => (event: unknown) => Promise<void>>();
 AppRegistry.registerHeadlessTask = (name, provider) => void headlessTasks.set(name, provider);
