@@ -1,6 +1,8 @@
-import { AccessibilityInfo, type HostInstance } from "react-native";
+import { AccessibilityInfo, type HostInstance, type TextInput } from "react-native";
 
 import { MOTION_MS } from "@/theme";
+
+export const focusAtEnd = (field: TextInput | null) => field?.focus();
 
 /** Moves the screen reader to a view, once a closing sheet has let go of it. */
 export function focusSoon(find: () => HostInstance | null | undefined) {

@@ -1,7 +1,9 @@
+/** A browser leaves the caret before words that a field was given. */
+export function focusAtEnd(element: HTMLElement | null | undefined) {
+  element?.focus({ preventScroll: true });
+  if (element instanceof HTMLTextAreaElement) element.selectionStart = element.value.length;
+}
+
 export function focusSoon(find: () => HTMLElement | null | undefined) {
-  requestAnimationFrame(() => {
-    const element = find();
-    element?.focus({ preventScroll: true });
-    if (element instanceof HTMLTextAreaElement) element.selectionStart = element.value.length;
-  });
+  requestAnimationFrame(() => focusAtEnd(find()));
 }

@@ -7,6 +7,7 @@ import { gap, lettering, themed } from "@/theme";
 
 import { RoundButton } from "../Button";
 import { Input } from "../forms/Input";
+import { focusAtEnd } from "../platform/focus";
 import { createCaptureKeys } from "./capture-keys";
 import { CaptureHint } from "./CaptureHint";
 
@@ -28,7 +29,7 @@ export function CaptureField({ beside }: { beside: ReactNode }) {
   useEffect(() => {
     if (!wantsFocus || !isInView) return;
     actions.shell.tookFocus();
-    input.current?.focus();
+    focusAtEnd(input.current);
   }, [wantsFocus, isInView]);
 
   function send(as?: "split" | "one") {

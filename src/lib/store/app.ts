@@ -92,6 +92,7 @@ export function createApp(device: Device) {
     dismissed: syncInBackground,
   });
   device.onBackgroundWake(syncInBackground).catch(reportFault);
+  receive();
   const loaded = load();
   void capture.resume();
 
