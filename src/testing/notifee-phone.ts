@@ -55,6 +55,12 @@ export class NotifeePhone extends Phone {
     this.system.travelTo(zone);
   }
 
+  /** Android's alarms keep their instants, and iOS's triggers their wall-clock readings. */
+  setClock(now: number) {
+    jest.setSystemTime(now);
+    this.system.travelTo(this.region.zone);
+  }
+
   /** Hands notifee's events to its background handler, starting the app with no screens if need be. */
   async handleEvents() {
     await settle();

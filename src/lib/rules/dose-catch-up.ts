@@ -11,40 +11,65 @@ import {
   type Moment,
   type Outcome,
 } from "./data";
-import { logFor } from "./dose-marks";
-import { isDoubted, isMarked, LOOKBACK_DAYS, pastDoses } from "./doses";
-import type { DoseLog } from "./records";
-import { allRows, rowsSince } from "./table";
-import { nextMinuteAt } from "./zone";
+import { missingLogs } from "./dose-marks";
+import { dueDose, isDoubted, isMarked, LOOKBACK_DAYS, wallOf, withoutMark } from "./doses";
+import type { DoseLog, Med } from "./records";
+import { allRows, rowFilter, rowsSince } from "./table";
+import { instantOf, nextMinuteAt } from "./zone";
 
 const HALF_A_DAY = 12 * HOUR;
+
+const inDoubt = rowFilter((log: DoseLog) => !!log.doubtedAt);
+
+/** Its time has come neither here nor in the zone where it was logged. */
+const isAhead = (log: DoseLog, { now, zone }: Moment) =>
+  Date.parse(log.scheduledFor) > now && instantOf(log.date, log.time, zone) > now;
 
 /**
  * A mark from days ahead was made either under a wrong clock or before one. It is set aside while
  * it lies ahead, so that its dose alerts, and dropped only once this clock has held for half a day.
  */
-function judgeMark(log: DoseLog, now: number): Change {
+function judgeMark(log: DoseLog, moment: Moment): Change {
+  const { now } = moment;
   const ahead = Date.parse(log.actedAt ?? "") - now;
   const doubtedAt = ahead > HALF_A_DAY && ahead < LOOKBACK_DAYS * DAY ? isoOf(now) : undefined;
   if (!isDoubted(log, now))
     return doubtedAt === log.doubtedAt ? {} : { put: { doseLogs: [{ ...log, doubtedAt }] } };
-  return now - Date.parse(log.doubtedAt!) >= HALF_A_DAY ? { remove: { doseLogs: [log.id] } } : {};
+  if (now - Date.parse(log.doubtedAt!) < HALF_A_DAY) return {};
+  return isAhead(log, moment)
+    ? { remove: { doseLogs: [log.id] } }
+    : { put: { doseLogs: [{ ...withoutMark(log), doubtedAt: undefined }] } };
+}
+
+/**
+ * While the clock is before a med's last save, its schedule runs from where the clock went back to.
+ * Either clock may have been the wrong one, so afterwards that stretch keeps only its marks and what is due.
+ */
+function followClock({ doseLogs }: Data, med: Med, moment: Moment): Change {
+  const { at, wall, rewoundTo } = med.activeSince;
+  const reading = nextMinuteAt(moment.now, moment.zone);
+  if (at > moment.now && reading < (rewoundTo ?? wall))
+    return { put: { meds: [{ ...med, activeSince: { at, wall, rewoundTo: reading } }] } };
+  if (!rewoundTo || reading <= wall) return {};
+  const due = dueDose(doseLogs, med, moment);
+  const unsure = rowsSince(doseLogs, rewoundTo.slice(0, 10))
+    .filter((log) => log.medId === med.id && !isMarked(log) && log !== due?.log)
+    .filter((log) => wallOf(log) >= rewoundTo && wallOf(log) < wall);
+  return {
+    put: { meds: [{ ...med, activeSince: { at, wall } }] },
+    remove: { doseLogs: unsure.map(({ id }) => id) },
+  };
 }
 
 /** Mends what was written at a time that, by the clock as it now is, has not come. */
-function mendFuture(data: Data, { now, today, zone }: Moment): Change {
-  const logs = rowsSince(data.doseLogs, shiftDay(today, -1));
-  const early = logs.filter((log) => !isMarked(log) && Date.parse(log.scheduledFor) > now);
-  const rewoundTo = nextMinuteAt(now, zone);
-  // A med saved while the clock ran ahead would otherwise stay silent until that date.
-  const meds = allRows(data.meds)
-    .filter(
-      ({ activeSince: since }) => since.at > now && rewoundTo < (since.rewoundTo ?? since.wall),
-    )
-    .map((med) => ({ ...med, activeSince: { ...med.activeSince, rewoundTo } }));
+function mendFuture(data: Data, moment: Moment): Change {
+  const recent = rowsSince(data.doseLogs, shiftDay(moment.today, -LOOKBACK_DAYS));
+  const logs = [...new Set([...recent, ...inDoubt.rows(data.doseLogs)])];
+  const early = logs.filter((log) => !isMarked(log) && isAhead(log, moment));
   return combine(
-    { put: { meds }, remove: { doseLogs: early.map(({ id }) => id) } },
-    ...logs.filter(isMarked).map((log) => judgeMark(log, now)),
+    { remove: { doseLogs: early.map(({ id }) => id) } },
+    ...allRows(data.meds).map((med) => followClock(data, med, moment)),
+    ...logs.filter(isMarked).map((log) => judgeMark(log, moment)),
   );
 }
 
@@ -52,10 +77,9 @@ function mendFuture(data: Data, { now, today, zone }: Moment): Change {
 export function catchUpDoses(data: Data, context: Context): Outcome {
   const mending = mendFuture(data, context);
   const mended = applyChange(data, mending);
-  const doseLogs = allRows(mended.meds)
-    .flatMap((med) => pastDoses(mended.doseLogs, med, context))
-    .filter((dose) => !dose.log && dose.at > context.now - LOOKBACK_DAYS * DAY)
-    .map((dose) => logFor(dose, context));
+  const doseLogs = allRows(mended.meds).flatMap((med) =>
+    missingLogs(mended.doseLogs, med, context),
+  );
   const change = combine(mending, { put: { doseLogs } });
   return isEmpty(change) ? refuse("nothingToDo") : accept(change);
 }

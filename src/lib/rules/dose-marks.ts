@@ -1,20 +1,24 @@
-import { isoOf } from "./calendar";
+import { DAY, isoOf } from "./calendar";
 import { refuse, type Context, type Data, type Moment, type Outcome } from "./data";
 import {
   alertsAt,
   awaitedDoses,
   doseKey,
   findDose,
+  isDoseDay,
   isMarked,
+  LOOKBACK_DAYS,
+  nearest,
+  pastDoses,
   slotsOf,
   SNOOZE_MS,
-  wallOf,
   type Dose,
   type DoseName,
   type MedData,
 } from "./doses";
 import { LIMITS } from "./limits";
-import type { DoseLog } from "./records";
+import type { DoseLog, Med } from "./records";
+import type { Table } from "./table";
 
 export type Mark = "taken" | "skipped";
 
@@ -33,9 +37,20 @@ export const logFor = (dose: Dose, { newId }: Context): DoseLog => ({
   slotId: dose.slotId,
 });
 
-/** The result is the dose as it now stands. */
+/** A pending log for each dose of the last week that has come and has no log. */
+export const missingLogs = (logs: Table<DoseLog>, med: Med, context: Context) =>
+  pastDoses(logs, med, context)
+    .filter((dose) => !dose.log && dose.at > context.now - LOOKBACK_DAYS * DAY)
+    .map((dose) => logFor(dose, context));
+
+/** The result is the dose as it now stands. This takes the place of a mark that was in doubt. */
 function withLog(dose: Dose, fields: Partial<DoseLog>, context: Context): Outcome<Dose> {
-  const log = { ...logFor(dose, context), actedAt: isoOf(context.now), ...fields };
+  const log = {
+    ...logFor(dose, context),
+    actedAt: isoOf(context.now),
+    doubtedAt: undefined,
+    ...fields,
+  };
   return { change: { put: { doseLogs: [log] } }, result: { ...dose, log } };
 }
 
@@ -55,11 +70,16 @@ export function correctDose(
   const dose = findDose(data, name, context);
   if (!dose || !isMarked(dose.log) || dose.log?.status === to) return refuse("nothingToDo");
   if (to !== "pending") return withLog(dose, { status: to }, context);
-  if (dose.at <= context.now) return withLog(dose, { status: to, actedAt: null }, context);
-  // A time that has not come has no log. Its slot carries the dose, in case it has since moved.
-  const slots = slotsOf(dose.med).map((slot) =>
-    slot.id === dose.slotId ? { ...slot, carried: wallOf(dose) } : slot,
-  );
+  if (dose.at <= context.now)
+    return withLog(dose, { status: to, actedAt: null, scheduledFor: isoOf(dose.at) }, context);
+  // A time that has not come has no log. If its slot has since moved, it becomes a stand-in.
+  const { date, time } = dose;
+  const slots = slotsOf(dose.med).map((slot) => {
+    const hasMoved = slot.id === dose.slotId && slot.time !== time;
+    if (!hasMoved || dose.insteadOf || !isDoseDay(dose.med, date)) return slot;
+    const standIn = { date, time, insteadOf: nearest(dose, slot.time).date };
+    return { ...slot, standIns: [...(slot.standIns ?? []), standIn] };
+  });
   return {
     change: { put: { meds: [{ ...dose.med, slots }] }, remove: { doseLogs: [dose.log!.id] } },
     result: dose,

@@ -1,19 +1,31 @@
-import { daysAround, HOUR, isDay, isTime, MINUTE, shiftDay, weekdayOf } from "./calendar";
+import {
+  daysAround,
+  HOUR,
+  isDay,
+  isTime,
+  MINUTE,
+  shiftDay,
+  wallClock,
+  weekdayOf,
+} from "./calendar";
 import type { Data, Moment } from "./data";
 import type { DoseLog, Med, Slot } from "./records";
 import { allRows, groupedBy, memoize, rowById, rowsSince, type Table } from "./table";
-import { dayAt, instantOf } from "./zone";
+import { dayAt, instantOf, nextMinuteAt } from "./zone";
 
 // The past is the logs, and the future is the schedule. A dose that has a log is a dose whatever
 // the schedule now says, and the schedule says nothing about the time before it was saved.
 
+export type Place = { date: string; time: string };
 /** A dose is named by a med, a local date and a time, whatever the time zone. */
-export type DoseName = { medId: string; date: string; time: string };
+export type DoseName = Place & { medId: string };
 export type Dose = DoseName & {
   med: Med;
   slotId: string | undefined;
   at: number;
   log?: DoseLog;
+  /** For a stand-in, the date whose dose it is. */
+  insteadOf?: string;
   /** A time that had passed when the med was saved can be marked, but never comes due. */
   comesDue: boolean;
 };
@@ -27,7 +39,7 @@ const STAYS_ON_HOME_MS = 12 * HOUR;
 export const doseKey = ({ medId, date, time }: DoseName) => `dose/${medId}/${date}/${time}`;
 
 /** A wall-clock reading that sorts as text. */
-export const wallOf = ({ date, time }: { date: string; time: string }) => `${date}T${time}`;
+export const wallOf = ({ date, time }: Place) => `${date}T${time}`;
 
 export const isMarked = (log: DoseLog | undefined) =>
   log?.status === "taken" || log?.status === "skipped";
@@ -35,7 +47,9 @@ export const isMarked = (log: DoseLog | undefined) =>
 /** When the dose's alert is or was due: at its time, or at the end of its snooze. */
 export function alertsAt({ at, log }: Dose) {
   if (log?.status !== "snoozed" || !log.actedAt) return at;
-  return log.snoozedUntil ? Date.parse(log.snoozedUntil) : Date.parse(log.actedAt) + SNOOZE_MS;
+  const end = log.snoozedUntil ? Date.parse(log.snoozedUntil) : Date.parse(log.actedAt) + SNOOZE_MS;
+  // After a journey west, the dose's own time can be the later.
+  return Math.max(at, end);
 }
 
 export const isSnoozing = (dose: Dose, now: number) =>
@@ -67,44 +81,94 @@ function logsSince(table: Table<DoseLog>, day: string) {
 export const isDoubted = (log: DoseLog, now: number) =>
   !!log.doubtedAt && now < Date.parse(log.actedAt ?? "");
 
-/** What the schedule puts on a date. */
-function plannedOn(med: Med, date: string, now: number) {
-  const { at, wall: since, rewoundTo = since } = med.activeSince;
-  return (med.active ? slotsOf(med) : []).flatMap(({ id: slotId, time, after = "", carried }) => {
-    const wall = wallOf({ date, time });
-    const isRewound = now < at && wall >= rewoundTo && wall < since;
-    const isUsual =
-      isDoseDay(med, date) && (isRewound || (wall > after && date >= since.slice(0, 10)));
-    return [
-      ...(isUsual ? [{ slotId, time, comesDue: isRewound || wall >= since, isRewound }] : []),
-      ...(carried?.startsWith(date)
-        ? [{ slotId, time: carried.slice(11), comesDue: true, isRewound: false }]
-        : []),
-    ];
-  });
+/** A mark that does not count leaves its dose unmarked. */
+export const withoutMark = (log: DoseLog): DoseLog => ({
+  ...log,
+  status: "pending",
+  actedAt: null,
+});
+
+/** The slot that a log was made under, or if that is gone, the one that now has its time. */
+export const slotOfLog = (med: Med, log: DoseLog) =>
+  slotsOf(med).find(({ id }) => id === log.slotId) ??
+  slotsOf(med).find(({ time }) => time === log.time);
+
+/**
+ * The occurrence of a time that is nearest to a dose. It is back over midnight by six hours at
+ * most: a morning dose moved to the evening means this evening, not last night.
+ */
+export function nearest(from: Place, time: string): Place {
+  const later = wallClock(from.date, time) - wallClock(from.date, from.time);
+  return { date: shiftDay(from.date, later <= -12 * HOUR ? 1 : later >= 18 * HOUR ? -1 : 0), time };
 }
 
-/** A med's doses on the given days, in order. */
+const standInAt = (slot: Slot | undefined, place: Place) =>
+  slot?.standIns?.find((standIn) => wallOf(standIn) === wallOf(place));
+
+/**
+ * The dates on which a slot's time does not come. A log from before a move uses up the nearest
+ * occurrence, and a mark also the one on its own date and any within 12 hours.
+ */
+export function spentDates(slot: Slot, logs: DoseLog[], zone: string) {
+  const { time, after, standIns = [] } = slot;
+  const isTooClose = (log: DoseLog, date: string) =>
+    date === log.date ||
+    Math.abs(instantOf(date, time, zone) - instantOf(log.date, log.time, zone)) <= 12 * HOUR;
+  const older = logs.filter((log) => log.time !== time && !standInAt(slot, log));
+  return [
+    after?.slice(0, 10),
+    ...standIns.map(({ insteadOf }) => insteadOf),
+    ...older.map((log) => nearest(log, time).date),
+    ...older
+      .filter(isMarked)
+      .flatMap((log) => daysAround(log.date, -1, 1).filter((date) => isTooClose(log, date))),
+  ];
+}
+
+/** A med's doses on the given run of days, in order. */
 export function dosesOn(
   table: Table<DoseLog>,
   med: Med,
   days: string[],
   { now, zone }: Moment,
 ): Dose[] {
-  const logs = logsSince(table, days[0]!);
-  const slotOf = (log: DoseLog) =>
-    slotsOf(med).find(({ id }) => id === log.slotId) ??
-    slotsOf(med).find(({ time }) => time === log.time);
+  const [eve, morrow] = [shiftDay(days[0]!, -1), shiftDay(days.at(-1)!, 1)];
+  const byDate = logsSince(table, eve);
+  const logsOn = (date: string) =>
+    (byDate.get(med.id + date) ?? [])
+      .filter((log) => !log.replaced)
+      .map((log) => (isDoubted(log, now) ? withoutMark(log) : log));
+  const logs = [eve, ...days, morrow].flatMap(logsOn);
+  const slots = (med.active ? slotsOf(med) : []).map((slot) => {
+    const own = logs.filter((log) => slotOfLog(med, log) === slot);
+    return { ...slot, spent: spentDates(slot, own, zone) };
+  });
+  const { wall, rewoundTo } = med.activeSince;
+  const since = rewoundTo && nextMinuteAt(now, zone) <= wall ? rewoundTo : wall;
+
   return days.flatMap((date) => {
-    const logged = (logs.get(med.id + date) ?? [])
-      .filter((log) => !log.replaced && !isDoubted(log, now))
-      .map((log) => ({ slotId: slotOf(log)?.id, time: log.time, comesDue: true, log }));
-    const planned = plannedOn(med, date, now).filter(
-      (one) => !one.isRewound || !logged.some(({ slotId }) => slotId === one.slotId),
-    );
-    return [...new Map([...planned, ...logged].map((dose) => [dose.time, dose])).values()]
-      .map((dose) => ({ ...dose, med, medId: med.id, date, at: instantOf(date, dose.time, zone) }))
-      .sort((a, b) => a.at - b.at);
+    const doses = new Map<string, Dose>();
+    const put = (time: string, slot: Slot | undefined, log?: DoseLog) =>
+      doses.set(time, {
+        med,
+        medId: med.id,
+        date,
+        time,
+        at: instantOf(date, time, zone),
+        slotId: slot?.id,
+        log,
+        insteadOf: standInAt(slot, { date, time })?.insteadOf,
+        comesDue: !!log || wallOf({ date, time }) >= since,
+      });
+    if (date >= since.slice(0, 10)) {
+      for (const slot of isDoseDay(med, date) ? slots : [])
+        if (!slot.spent.includes(date)) put(slot.time, slot);
+      for (const slot of slots)
+        for (const standIn of slot.standIns ?? [])
+          if (standIn.date === date) put(standIn.time, slot);
+    }
+    for (const log of logsOn(date)) put(log.time, slotOfLog(med, log), log);
+    return [...doses.values()].sort((a, b) => (a.time < b.time ? -1 : 1));
   });
 }
 

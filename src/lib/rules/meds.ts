@@ -1,20 +1,21 @@
-import { daysAround } from "./calendar";
+import { shiftDay } from "./calendar";
 import { refuse, type Change, type Context, type Data, type Moment, type Outcome } from "./data";
-import { logFor } from "./dose-marks";
+import { missingLogs } from "./dose-marks";
 import {
   comingDoses,
   dosesOn,
   dueDose,
+  isDoseDay,
   isMarked,
   LOOKBACK_DAYS,
-  pastDoses,
+  slotOfLog,
   slotsOf,
   type MedData,
 } from "./doses";
 import type { MedForm } from "./forms";
-import { moveSlot } from "./moved-time";
-import type { Med } from "./records";
-import { rowById, withRows } from "./table";
+import { moveDoses } from "./moved-time";
+import type { Med, Slot } from "./records";
+import { rowById, rowsSince, withRows } from "./table";
 import { oneLine } from "./text";
 import { nextMinuteAt } from "./zone";
 
@@ -51,6 +52,31 @@ export function addsTimeBesideMark(data: MedData, id: string, form: MedForm, mom
   return !!hasMark && pairedTimes(before, form).some(({ slot }) => !slot);
 }
 
+/** A save never moves the start back, so a clock that is behind cannot open earlier days to it. */
+function startOf(before: Med | undefined, moment: Moment): Med["activeSince"] {
+  const { activeSince: start } = activeFrom(moment);
+  const last = before?.activeSince;
+  return last?.rewoundTo && start.wall <= last.wall ? { ...last, rewoundTo: start.wall } : start;
+}
+
+/** The logs to write so that all that has come under this schedule is logged, and names its slot. */
+function closingLogs({ doseLogs }: MedData, med: Med, context: Context) {
+  const adopted = rowsSince(doseLogs, shiftDay(context.today, -LOOKBACK_DAYS)).flatMap((log) => {
+    const slotId = log.medId === med.id && slotOfLog(med, log)?.id;
+    return slotId && slotId !== log.slotId ? { ...log, slotId } : [];
+  });
+  return [...adopted, ...missingLogs(doseLogs, med, context)];
+}
+
+/** A day that is taken off the schedule takes its stand-ins with it. */
+function onDaysKept(slot: Slot, before: Med, form: MedForm): Slot {
+  const isKept = (day: string) => isDoseDay(form, day) || !isDoseDay(before, day);
+  return {
+    ...slot,
+    standIns: slot.standIns?.filter((one) => isKept(one.date) && isKept(one.insteadOf)),
+  };
+}
+
 export function saveMed(
   data: MedData,
   id: string,
@@ -72,39 +98,31 @@ export function saveMed(
     return { change: { put: { meds: [renamed] } }, result: renamed };
   }
 
-  // What has come due under the old schedule is logged, and the new one starts from now.
-  const past = (before ? pastDoses(data.doseLogs, before, context) : []).map((dose) =>
-    logFor(dose, context),
-  );
+  // The new schedule starts from now. Its days change first, and then the doses that are left move.
+  const closing = before ? closingLogs(data, before, context) : [];
   const paired = pairedTimes(before, form).map(({ time, slot }) => ({
     time,
-    slot: slot && { ...slot, carried: keepsDays ? slot.carried : undefined },
+    slot: slot && onDaysKept(slot, before!, form),
   }));
   const kept = paired.flatMap(({ slot }) => slot ?? []);
-  const unmoved: Med = {
+  const activeSince = startOf(before, context);
+  const unmoved = {
     ...fields,
-    ...activeFrom(context),
+    activeSince,
+    active: form.active && !!before?.active,
     times: kept.map(({ time }) => time),
     slots: kept,
   };
-  const doses = dosesOn(
-    withRows(data.doseLogs, past, []),
-    { ...unmoved, active: form.active && !!before?.active },
-    daysAround(context.today, -LOOKBACK_DAYS, 8),
+  const after = addedFrom === "tomorrow" ? `${context.today}T23:59` : undefined;
+  const added = (time: string) => ({ id: form.times.find((row) => row.time === time)!.id, after });
+  const { slots, logged, unlogged } = moveDoses(
+    withRows(data.doseLogs, closing, []),
+    unmoved,
+    paired.map(({ time, slot }) => ({ ...(slot ?? added(time)), time })),
     context,
   );
-
-  const notBefore = addedFrom === "tomorrow" ? `${context.today}T23:59` : undefined;
-  const moves = paired.map(({ time, slot }): ReturnType<typeof moveSlot> => {
-    const { id: rowId } = form.times.find((row) => row.time === time)!;
-    if (!slot) return { slot: { id: rowId, time, notBefore, after: notBefore } };
-    return slot.time === time ? { slot } : moveSlot(slot, time, doses, context);
-  });
-  const med = { ...unmoved, times: fields.times, slots: moves.map(({ slot }) => slot) };
-  const unlogged = moves.flatMap(({ unlog }) => unlog?.id ?? []);
-  const doseLogs = doses
-    .filter(({ log }) => log && !unlogged.includes(log.id))
-    .map((dose) => logFor(dose, context));
+  const med = { ...fields, activeSince, slots };
+  const doseLogs = [...closing.filter((log) => !unlogged.includes(log.id)), ...logged];
   return {
     change: { put: { meds: [med], doseLogs }, remove: { doseLogs: unlogged } },
     result: med,

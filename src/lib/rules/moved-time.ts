@@ -1,68 +1,93 @@
-import { DAY, HOUR, isoOf, wallClock } from "./calendar";
-import type { Moment } from "./data";
-import { isDoseDay, isMarked, wallOf, type Dose } from "./doses";
-import type { DoseLog, Slot } from "./records";
-import { timeAt } from "./zone";
+import { daysAround } from "./calendar";
+import type { Context } from "./data";
+import { logFor } from "./dose-marks";
+import {
+  dosesOn,
+  isDoseDay,
+  isMarked,
+  nearest,
+  slotsOf,
+  spentDates,
+  wallOf,
+  type Dose,
+  type Place,
+} from "./doses";
+import type { DoseLog, Med, Slot } from "./records";
+import type { StandIn } from "./records/meds";
+import type { Table } from "./table";
+import { instantOf, timeAt } from "./zone";
 
-const shifted = ({ date, time }: Dose, ms: number) =>
-  isoOf(wallClock(date, time) + ms).slice(0, 16);
-
-/**
- * How far a dose moves to reach the nearest occurrence of a new time. It goes back over midnight by
- * six hours at most: a morning dose moved to the evening means this evening, not last night.
- */
-function distanceTo(time: string, dose: Dose) {
-  const sameDay = wallClock(dose.date, time) - wallClock(dose.date, dose.time);
-  return sameDay <= -12 * HOUR ? sameDay + DAY : sameDay >= 18 * HOUR ? sameDay - DAY : sameDay;
+/** The nearest occurrence of the new time, or if that day has no doses, the one on the dose's own. */
+function targetOf(dose: Dose, time: string, hasPassed: (place: Place) => boolean) {
+  const [near, ownDay] = [nearest(dose, time), { date: dose.date, time }];
+  const leavesDoseDays = isDoseDay(dose.med, dose.date) && !isDoseDay(dose.med, near.date);
+  return leavesDoseDays && !hasPassed(ownDay) ? ownDay : near;
 }
 
-const latest = (...walls: string[]) => walls.sort().at(-1) ?? "";
-
 /**
- * A slot at its new time. `doses` are all the med's, from a week back, before the move. One dose is
- * in play: the last, if it is unmarked and its new time is still to come, or else the next.
+ * Takes the unmarked doses around now from the times of `before` to those of `slots`. The new
+ * schedule has most of them. Each that it would lose becomes a stand-in: where it was, if it is due
+ * already or its way is barred, and otherwise at its target, or at this minute if that is out of sight.
  */
-export function moveSlot(
-  slot: Slot,
-  time: string,
-  doses: Dose[],
-  { now, today, zone }: Moment,
-): { slot: Slot; unlog?: DoseLog } {
-  const nowWall = wallOf({ date: today, time: timeAt(now, zone) });
-  const target = (dose: Dose) => shifted(dose, distanceTo(time, dose));
-  const own = doses.filter((dose) => dose.slotId === slot.id && dose.comesDue);
-  const last = own.findLast((dose) => dose.log);
-  const dose =
-    last && !isMarked(last.log) && target(last) > nowWall ? last : own.find((one) => !one.log);
-
-  // The new time never stands for a dose that has been, nor comes near a mark.
-  const been = own.filter((one) => one.log && one !== dose);
-  const bars = been.flatMap((one) =>
-    isMarked(one.log) ? [target(one), `${one.date}T23:59`, shifted(one, 12 * HOUR)] : target(one),
+export function moveDoses(logs: Table<DoseLog>, before: Med, slots: Slot[], context: Context) {
+  const { today, zone } = context;
+  const thisMinute = { date: today, time: timeAt(context.now, zone) };
+  const hasPassed = (place: Place) => wallOf(place) <= wallOf(thisMinute);
+  const doses = dosesOn(logs, before, daysAround(today, -1, 2), context).filter(
+    (dose) => dose.comesDue,
   );
-  const after = latest(...bars, slot.notBefore ?? "");
-  const moved = { id: slot.id, time, notBefore: slot.notBefore, after: after || undefined };
-  if (!dose) return { slot: moved };
+  const moved = slots
+    .filter((slot) => slotsOf(before).some(({ id, time }) => id === slot.id && time !== slot.time))
+    .map((slot) => ({ ...slot, standIns: [] as StandIn[] }));
+  const moves = doses.flatMap((dose) => {
+    const slot = moved.find(({ id }) => id === dose.slotId);
+    // A mark in doubt may yet stand, so its dose stays too.
+    if (!slot || isMarked(dose.log) || dose.log?.doubtedAt) return [];
+    const target = targetOf(dose, slot.time, hasPassed);
+    return [{ dose, slot, target, staysDue: hasPassed(dose) && hasPassed(target) }];
+  });
+  const occupied = doses
+    .filter(
+      (dose) =>
+        (dose.log ?? dose.insteadOf) && moves.every((move) => move.dose !== dose || move.staysDue),
+    )
+    .map(wallOf);
+  const logged: DoseLog[] = [];
+  const unlogged: string[] = [];
 
-  const others = doses.filter((one) => one.log && one !== dose).map(wallOf);
-  const isFree = (wall: string) => wall > after && !others.includes(wall);
-  const isScheduled = (wall: string) =>
-    wall > nowWall && isFree(wall) && isDoseDay(dose.med, wall.slice(0, 10));
-  const to = target(dose);
-  if (
-    isScheduled(to) ||
-    (!isDoseDay(dose.med, to.slice(0, 10)) && isScheduled(wallOf({ ...dose, time })))
-  ) {
-    return { slot: moved, unlog: dose.log };
+  for (const { dose, slot, target, staysDue } of moves) {
+    const marks = doses.flatMap(({ slotId, log }) =>
+      slotId === slot.id && isMarked(log) ? log! : [],
+    );
+    const isBarred = spentDates({ ...slot, standIns: [] }, marks, zone).includes(target.date);
+    const isOutOfSight =
+      target.date < today ||
+      occupied.some((wall) => wall >= wallOf(target) && wall <= wallOf(thisMinute));
+    const to = isOutOfSight ? thisMinute : target;
+    const insteadOf = isDoseDay(before, target.date) ? target.date : (dose.insteadOf ?? dose.date);
+    const standAt = ({ date, time }: Place) => {
+      slot.standIns.push({ date, time, insteadOf });
+      occupied.push(wallOf({ date, time }));
+    };
+
+    // Two doses that go to one occurrence are one dose.
+    const isMerged =
+      !isBarred && !dose.log && slot.standIns.some((one) => one.insteadOf === target.date);
+    if (isMerged) continue;
+    if (staysDue || isBarred || occupied.includes(wallOf(to))) {
+      standAt(dose);
+      continue;
+    }
+    if (dose.log) unlogged.push(dose.log.id);
+    if (hasPassed(to) || !isDoseDay(before, to.date)) standAt(to);
+    if (hasPassed(to))
+      logged.push(
+        logFor({ ...dose, ...to, at: instantOf(to.date, to.time, zone), log: undefined }, context),
+      );
   }
-
-  // The schedule alone would lose this dose, so the slot carries it once: to its new time, to now if
-  // that has passed unseen, or where it was if a mark is in the way.
-  const isHidden = to <= latest(`${today}T`, ...others.filter((wall) => wall <= nowWall));
-  const carried = [isHidden ? nowWall : to].find(isFree) ?? wallOf(dose);
-  const isInPlace = carried === wallOf(dose);
   return {
-    slot: { ...moved, after: latest(after, to), carried },
-    unlog: isInPlace ? undefined : dose.log,
+    slots: slots.map((slot) => moved.find(({ id }) => id === slot.id) ?? slot),
+    logged,
+    unlogged,
   };
 }

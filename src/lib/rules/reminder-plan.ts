@@ -70,7 +70,7 @@ const followUpsOf = ({ id, at, dose }: DoseAlert): Alert[] =>
 /** Each stays until the med's first dose of a later day, or where room is short, its very next. */
 function doseAlerts(doses: Dose[], isCrowded: boolean): DoseAlert[] {
   return doses.map((dose, index) => {
-    const at = Math.max(dose.at, alertsAt(dose));
+    const at = alertsAt(dose);
     const successor = doses
       .slice(index, index + 16)
       .find((one) => one.at > at + MINUTE && (isCrowded || one.date > dose.date));

@@ -32,16 +32,16 @@ const wall = v.pipe(
   ),
 );
 
+/** A dose that a move has put off the schedule, and the date whose dose it is. */
+const standInSchema = v.object({ date: day, time: clockTime, insteadOf: day });
+
 /** One of a med's times, which keeps its id when it is moved. */
 const slotSchema = v.object({
   id,
   time: clockTime,
-  /** It has no dose until this has passed. */
+  /** The end of the day on which it was added to start tomorrow. It has no dose on that day. */
   after: v.optional(wall),
-  /** The user asked for it to start only after this, however it is moved meanwhile. */
-  notBefore: v.optional(wall),
-  /** One dose that a move has put off the schedule. */
-  carried: v.optional(wall),
+  standIns: v.optional(v.array(standInSchema)),
 });
 
 export const medSchema = v.pipe(
@@ -80,6 +80,7 @@ export const doseLogSchema = v.object({
   replaced: v.optional(v.boolean()),
 });
 
+export type StandIn = v.InferOutput<typeof standInSchema>;
 export type Slot = v.InferOutput<typeof slotSchema>;
 export type Med = v.InferOutput<typeof medSchema> & {
   /** When it was last rescheduled or imported, and where it starts while the clock is before that. */

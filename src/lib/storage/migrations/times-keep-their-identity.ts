@@ -20,7 +20,7 @@ function withSlots(data: Data, { editedDay, ...med }: Med): Change {
     }));
   const carrying = slots.map(({ standIn, ...slot }) => ({
     ...slot,
-    carried: standIn && `${date}T${standIn}`,
+    standIns: standIn ? [{ date, time: standIn, insteadOf: date }] : undefined,
   }));
   return { put: { meds: [{ ...med, slots: carrying }], doseLogs } };
 }

@@ -1,0 +1,132 @@
+import type { Alert } from "@/testing/dose-judge";
+import { DAY } from "@/testing/dose-judge-med";
+import { Life, type Subject } from "@/testing/dose-life";
+import { viewOf } from "@/testing/dose-view";
+import type { Heard } from "@/testing/fake-notifee";
+import { NotifeePhone, OS } from "@/testing/notifee-phone";
+import { withFakeClock } from "@/testing/phone";
+import { wallOf } from "@/testing/wall-clock";
+import { rowsOf } from "@/testing/world";
+
+withFakeClock();
+
+/** The dose that a notification's link names. A repeat has no date, and means the day that it sounds. */
+function alertsIn({ at, notification }: Heard, zone: string): Alert[] {
+  const link = new URL(String(notification.data?.link), "dailydo://app");
+  const {
+    medId,
+    time,
+    date = wallOf(at, zone).slice(0, 10),
+  } = Object.fromEntries(link.searchParams);
+  return medId && time ? [{ medId, date, time, at }] : [];
+}
+
+/** The whole app on a phone that ends its process, reboots, and loses background events. */
+function onPhone(phone: NotifeePhone, life: Life): Subject {
+  const { judge } = life;
+  const { system } = phone;
+  const clock = () => ({ now: Date.now(), zone: phone.region.zone });
+  const heard: Alert[] = [];
+  let judged = 0;
+  let openedAt = 0;
+
+  function listen() {
+    const alerts = system.heard.slice(judged).flatMap((one) => alertsIn(one, phone.region.zone));
+    judged = system.heard.length;
+    for (const alert of alerts) judge.hear(alert);
+    heard.push(...alerts);
+  }
+
+  async function act<T>(step: Promise<T>) {
+    const result = await step;
+    await phone.handleEvents();
+    listen();
+    return result;
+  }
+
+  phone.dropsEvent = () => {
+    listen();
+    const drops = life.random(3) > 0;
+    if (drops) life.note("dropped event");
+    else judge.appRan(clock());
+    return drops;
+  };
+
+  return {
+    clock,
+    setClock({ now, zone }) {
+      phone.setClock(now);
+      phone.travelTo(zone);
+    },
+    async sleepUntil(end) {
+      phone.app?.leaveFront();
+      await phone.handleEvents();
+      if (life.onceIn(8)) phone.kill();
+      if (life.onceIn(20)) {
+        life.note("reboot", "of the phone");
+        phone.kill();
+        system.reboot();
+      }
+      const sounds = await act(phone.sleepUntil(end));
+      const notice = sounds.find(({ notification }) => notification.id === "open-app");
+      // Android tops up as it goes, so only iOS may run out, and only after a week.
+      const mayEnd = notice && OS === "ios" && notice.at - openedAt > 7 * DAY;
+      judge.settle(heard.splice(0), clock(), mayEnd ? notice.at : Infinity);
+    },
+    async open() {
+      if (life.onceIn(20)) {
+        life.note("force stop", "of the app");
+        phone.kill();
+        system.forceStop();
+      }
+      openedAt = Date.now();
+      await act<unknown>(phone.app?.enterFront() ?? phone.open());
+    },
+    view: () => viewOf(phone.app!.ledger.data(), phone.app!.ledger.context()),
+    save: (id, form, from) => act(phone.app!.meds.save(id, form, from)),
+    mark: (dose, as) => act(phone.app!.meds.mark(dose, as)),
+    correct: (dose, to) => act(phone.app!.meds.correct(dose, to)),
+    snooze: async (dose) => (await act(phone.app!.meds.snooze(dose))).saved,
+  };
+}
+
+const AT_LEAST = {
+  move: 200,
+  addition: 30,
+  removal: 20,
+  weekdays: 30,
+  pause: 30,
+  resume: 30,
+  mark: 500,
+  "early mark": 50,
+  correction: 100,
+  snooze: 100,
+  "midnight visit": 40,
+  absence: 3,
+  trip: 10,
+  "clock ahead": 5,
+  "clock behind": 5,
+  "clock put right": 10,
+  reboot: 10,
+  "force stop": 10,
+  // iOS runs no code when a notification arrives.
+  "dropped event": OS === "android" ? 300 : 0,
+};
+
+test("in a restless year, every unmarked dose alerts, and none comes or is logged twice", async () => {
+  const phone = new NotifeePhone();
+  const life = new Life(Number(process.env.SEED ?? 0) + (OS === "android" ? 11 : 12), (lived) =>
+    onPhone(phone, lived),
+  );
+  await life.live(365);
+
+  const logged = rowsOf(phone.app!.ledger.data()).doseLogs.map(
+    (log) => log.medId + log.date + log.time,
+  );
+  expect(logged).toHaveLength(new Set(logged).size);
+  expect([phone.system.capsPassed, phone.crashes.reports]).toEqual([[], []]);
+  expect(life.judge.alertsChecked).toBeGreaterThan(800);
+  expect(Object.entries(AT_LEAST).filter(([kind, least]) => (life.met[kind] ?? 0) < least)).toEqual(
+    [],
+  );
+});
