@@ -11,6 +11,8 @@ type Row = { id: string; time: string; notOn?: string };
 /** With no weekdays, it is daily. */
 export type Form = { active: boolean; weekdays: number[]; times: Row[] };
 
+type Mark = { as: string; at: number; doubt?: { since: number; until: number } };
+
 export type Expected = Place & {
   row: string;
   /** Its instant, fixed when it comes or is marked. */
@@ -19,13 +21,12 @@ export type Expected = Place & {
   countsFor?: string;
   /** A move found it unmarked and left it off the schedule, so a later mark on it bars nothing. */
   isOneOff?: boolean;
-  mark?: { as: string; at: number };
-  /** A mark that lies ahead of the clock. */
-  aside?: { as: string; at: number; since: number };
+  mark?: Mark;
   snooze?: { until: number; count: number };
 };
 
 export const nameOf = ({ date, time }: Place) => `${date} ${time}`;
+export const isSame = (a: Place, b: Place) => a.date === b.date && a.time === b.time;
 export const readingOf = ({ now, zone }: Clock) => wallOf(now, zone).slice(0, 16);
 export const todayOf = (clock: Clock) => readingOf(clock).slice(0, 10);
 export const instant = (place: Place, zone: string) => firstInstantAt(`${nameOf(place)}:00`, zone);
@@ -41,6 +42,8 @@ export class JudgedMed {
   form: Form = { active: false, weekdays: [], times: [] };
   /** Doses that have come, are marked, or were put off the schedule by an edit. */
   doses: Expected[] = [];
+  /** Doses whose marks lie ahead of the clock, and count for nothing meanwhile. */
+  doubted: Expected[] = [];
   /** The schedule holds after the latest save, or while the clock is before that, from `setBackTo`. */
   saved = { at: 0, reading: "" };
   setBackTo?: string;
@@ -48,7 +51,7 @@ export class JudgedMed {
   isDoseDay = (date: string, { weekdays } = this.form) =>
     !weekdays.length || weekdays.includes(weekdayOn(date));
 
-  find = (place: Place) => this.doses.find((dose) => nameOf(dose) === nameOf(place));
+  find = (place: Place) => this.doses.find((dose) => isSame(dose, place));
   rowOf = (dose: Expected) => this.form.times.find(({ id }) => id === dose.row);
   forget = (isGone: (dose: Expected) => unknown) =>
     void (this.doses = this.doses.filter((dose) => !isGone(dose)));
@@ -60,10 +63,28 @@ export class JudgedMed {
     return dose;
   }
 
+  isDoubted = (place: Place) => this.doubted.some((dose) => isSame(dose, place));
+
+  doubt(dose: Expected) {
+    if (this.doubted.includes(dose)) return;
+    this.doubted.push({ ...dose });
+    dose.mark = dose.fixedAt = undefined;
+    this.tidy();
+  }
+
+  believe(dose: Expected) {
+    if (!this.doubted.includes(dose)) return;
+    this.doubted = this.doubted.filter((one) => one !== dose);
+    const oneOff = this.find(dose)?.row === dose.row ? this.find(dose) : undefined;
+    const countsFor = oneOff?.countsFor ?? nearest(dose, (this.rowOf(dose) ?? dose).time).date;
+    this.forget((one) => isSame(one, dose));
+    this.keep({ ...dose, countsFor, isOneOff: !!oneOff });
+  }
+
   /** The row's other doses that count for this one, and its marks that are too close to it. */
   spentBy = (row: string, place: Place, zone: string) =>
     this.doses.filter((dose) => {
-      if (dose.row !== row || (dose.date === place.date && dose.time === place.time)) return false;
+      if (dose.row !== row || isSame(dose, place)) return false;
       if (dose.countsFor === place.date) return true;
       if (!dose.mark || dose.isOneOff || dose.time === place.time) return false;
       return (
@@ -83,9 +104,9 @@ export class JudgedMed {
       }
     }
     const start = this.setBackTo ?? this.saved.reading;
-    return inOrder(
-      all.filter((dose) => dose.fixedAt ?? (this.form.active && nameOf(dose) > start)),
-    );
+    const hasBegun = (dose: Place) =>
+      nameOf(this.isDoubted(dose) ? { ...dose, time: "23:59" } : dose) > start;
+    return inOrder(all.filter((dose) => dose.fixedAt ?? (this.form.active && hasBegun(dose))));
   }
 
   around = (clock: Clock, back: number, ahead: number) =>
@@ -124,22 +145,22 @@ export class JudgedMed {
     this.tidy();
     const newTime = ({ row }: Expected) => times.find(({ id }) => id === row)?.time;
     const isMoved = (dose: Expected) => newTime(dose) !== this.rowOf(dose)?.time;
-    const moving = this.around(clock, 1, 2).filter(
-      (dose) => isMoved(dose) && !dose.mark && !dose.aside,
-    );
+    const moving = this.around(clock, 1, 2).filter((dose) => isMoved(dose) && !dose.mark);
     for (const dose of this.doses.filter((one) => isMoved(one) && !moving.includes(one)))
       Object.assign(dose, { isOneOff: false, countsFor: nearest(dose, newTime(dose)!).date });
     this.tidy();
+    const inDoubt = this.around(clock, 1, 2).filter(this.isDoubted);
     this.form = { ...form, times };
-    this.move(moving, clock);
+    this.move(moving, inDoubt, clock);
     // A time that is removed and added again is the same time.
-    for (const dose of this.doses.filter((one) => !this.rowOf(one))) {
+    for (const dose of [...this.doses, ...this.doubted].filter((one) => !this.rowOf(one))) {
       const heir = times.find(({ time }) => time === dose.time);
-      if (heir) Object.assign(dose, { row: heir.id, countsFor: undefined });
+      if (heir && dose.date >= daysFrom(todayOf(clock), -7))
+        Object.assign(dose, { row: heir.id, countsFor: undefined });
     }
   }
 
-  private move(doses: Expected[], clock: Clock) {
+  private move(doses: Expected[], inDoubt: Expected[], clock: Clock) {
     const [reading, today] = [readingOf(clock), todayOf(clock)];
     const hasPassed = (place: Place) => nameOf(place) <= reading;
     const leaving = doses.flatMap((dose) => {
@@ -151,13 +172,17 @@ export class JudgedMed {
       const ownDate = dose.isOneOff ? dose.countsFor : dose.date;
       dose.countsFor = this.isDoseDay(place.date) ? place.date : ownDate;
       dose.isOneOff = true;
-      return hasPassed(dose) && hasPassed(place) ? [] : [{ dose, place }];
+      const stays = (hasPassed(dose) && hasPassed(place)) || this.isDoubted(dose);
+      if (stays) this.keep(dose);
+      return stays ? [] : [{ dose, place }];
     });
     this.forget((dose) => leaving.some((one) => one.dose === dose));
 
     for (const { dose, place } of leaving) {
       const { row, countsFor } = dose;
-      const others = this.around(clock, 1, 3).filter((one) => this.doses.includes(one));
+      const others = this.around(clock, 1, 3)
+        .filter((one) => this.doses.includes(one))
+        .concat(inDoubt);
       const isUnseen =
         place.date < today || others.some((one) => hasPassed(one) && nameOf(one) >= nameOf(place));
       const to = isUnseen ? { date: today, time: reading.slice(11) } : place;
@@ -171,7 +196,7 @@ export class JudgedMed {
           row,
           countsFor,
           isOneOff: true,
-          fixedAt: hasPassed(to) ? instant(to, clock.zone) : undefined,
+          fixedAt: hasPassed(to) && !this.isDoubted(to) ? instant(to, clock.zone) : undefined,
         });
     }
   }

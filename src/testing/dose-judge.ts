@@ -3,6 +3,7 @@ import {
   DAY,
   HOUR,
   instant,
+  isSame,
   JudgedMed,
   MINUTE,
   nameOf,
@@ -12,33 +13,49 @@ import {
   type Expected,
   type Place,
 } from "./dose-judge-med";
+import { isMark } from "./dose-promises";
 import { daysFrom } from "./wall-clock";
 
 export type Named = Place & { medId: string };
-export type Alert = Named & { at: number };
-/** Each list goes a week back, as Meds does. */
-export type View = Record<"due" | "listed" | "logs", (Named & { status?: string })[]>;
+export type Alert = Named & { at: number; isRepeat?: boolean };
+export type Shown = Named & { row?: string; status?: string };
+/** `listed` and `logs` go a week back, as Meds does, and `coming` two days ahead. */
+export type View = Record<"due" | "listed" | "coming" | "logs", Shown[]>;
 
 const keyOf = (dose: Named) => `${dose.medId} ${nameOf(dose)}`;
-const isMark = (status?: string) => status === "taken" || status === "skipped";
 const ringsAt = (dose: Expected, zone: string) =>
   Math.max(instant(dose, zone), dose.snooze?.until ?? 0);
 const isRecent = (dose: Expected, clock: Clock) =>
   dose.date === todayOf(clock) || clock.now - ringsAt(dose, clock.zone) <= 12 * HOUR;
+
+const liesAhead = (dose: Expected, clock: Clock) =>
+  dose.fixedAt! > clock.now && nameOf(dose) > readingOf(clock);
 
 function dueOf(med: JudgedMed, clock: Clock) {
   const last = med.past(clock).at(-1);
   return med.form.active && last && !last.mark && isRecent(last, clock) ? last : undefined;
 }
 
-/** A mark from half a day to a week ahead does not count, and goes if this clock holds. */
-function weighMarks(med: JudgedMed, { now }: Clock) {
-  for (const dose of med.doses) {
-    const { mark, aside } = dose;
-    if (aside && aside.at <= now) Object.assign(dose, { mark: aside, aside: undefined });
-    else if (aside && now - aside.since >= 12 * HOUR) dose.aside = undefined;
-    else if (mark && mark.at - now > 12 * HOUR && mark.at - now < 7 * DAY)
-      Object.assign(dose, { mark: undefined, aside: { ...mark, since: now } });
+/**
+ * A mark from over half a day ahead does not count until its time. If the clock then holds for as
+ * long as the dose could still have been due, it does not count until the dose has left Home.
+ */
+function weighMarks(med: JudgedMed, clock: Clock) {
+  const { now, zone } = clock;
+  for (const dose of [...med.doses, ...med.doubted]) {
+    const { mark } = dose;
+    if (!mark) continue;
+    if (mark.doubt && mark.doubt.until <= now) mark.doubt = undefined;
+    if (mark.at - now > 12 * HOUR && liesAhead(dose, clock))
+      mark.doubt ??= { since: now, until: mark.at };
+    const { doubt } = mark;
+    if (doubt?.until === mark.at) {
+      const midnight = instant({ date: daysFrom(dose.date, 1), time: "00:00" }, zone);
+      const left = Math.max(midnight, instant(dose, zone) + 12 * HOUR) - mark.at;
+      if (left > 0 && now - doubt.since >= left) doubt.until += left;
+    }
+    if (doubt) med.doubt(dose);
+    else med.believe(dose);
   }
 }
 
@@ -48,10 +65,10 @@ function followClock(med: JudgedMed, clock: Clock) {
   const reading = readingOf(clock);
   function undo(neverCame: (dose: Expected) => boolean) {
     for (const dose of med.doses)
-      if (!dose.mark && !dose.aside && neverCame(dose)) dose.fixedAt = dose.snooze = undefined;
+      if (!dose.mark && neverCame(dose)) dose.fixedAt = dose.snooze = undefined;
     med.tidy();
   }
-  undo((dose) => dose.fixedAt! > clock.now && nameOf(dose) > reading);
+  undo((dose) => liesAhead(dose, clock));
   if (saved.at > clock.now && reading < (setBackTo ?? saved.reading)) med.setBackTo = reading;
   if (!setBackTo || reading <= saved.reading) return;
   med.setBackTo = undefined;
@@ -63,6 +80,9 @@ export class Judge {
   readonly meds = new Map<string, JudgedMed>();
   readonly faults: string[] = [];
   alertsChecked = 0;
+  /** Known to the judge, and never to the app. */
+  private isClockRight = true;
+  private readonly trueMarks = new Set<string>();
   private owed: Alert[] = [];
   /** Unset from a change of zone or clock until the app can run, since nothing tells it sooner. */
   private knownTo?: Clock;
@@ -85,7 +105,8 @@ export class Judge {
     this.knownTo = clock;
   }
 
-  clockChanged() {
+  clockChanged(isRight: boolean) {
+    this.isClockRight = isRight;
     this.knownTo = undefined;
   }
 
@@ -97,17 +118,22 @@ export class Judge {
       weighMarks(med, clock);
       followClock(med, clock);
       med.forget((dose) => dose.date < longAgo);
-      for (const dose of med.past(clock)) med.keep(dose).fixedAt ??= instant(dose, clock.zone);
+      for (const dose of med.past(clock)) {
+        const at = instant(dose, clock.zone);
+        if (at > clock.now - 7 * DAY && !med.isDoubted(dose)) med.keep(dose).fixedAt ??= at;
+      }
     }
   }
 
+  /** A repeat names no date, so after a change of zone or clock it sounds for whatever day it is. */
   hear(alert: Alert) {
+    const med = this.med(alert.medId);
+    if (med.find(alert)?.mark && (this.knownTo ?? !alert.isRepeat))
+      this.faults.push(`alerted, though marked: ${keyOf(alert)}`);
     if (!this.knownTo) return;
     const { zone } = this.knownTo;
-    const med = this.med(alert.medId);
     const dose = med.on(alert.date, alert.date, zone).find(({ time }) => time === alert.time);
     if (!dose || !med.form.active) this.faults.push(`alerted, and is no dose: ${keyOf(alert)}`);
-    else if (dose.mark) this.faults.push(`alerted, though marked: ${keyOf(alert)}`);
     else if (alert.at < ringsAt(dose, zone)) this.faults.push(`alerted early: ${keyOf(alert)}`);
   }
 
@@ -137,7 +163,7 @@ export class Judge {
     const week = all((med) => med.around(clock, 7, 0));
     this.compare(
       "shown as marked",
-      listed.filter(({ status }) => isMark(status)).map((dose) => `${keyOf(dose)} ${dose.status}`),
+      listed.filter(isMark).map((dose) => `${keyOf(dose)} ${dose.status}`),
       week.filter(({ mark }) => mark).map((dose) => `${keyOf(dose)} ${dose.mark!.as}`),
     );
     for (const dose of listed) {
@@ -147,30 +173,38 @@ export class Judge {
         this.faults.push(`listed again under its new time: ${keyOf(dose)}`);
     }
 
+    for (const dose of this.isClockRight ? listed : []) {
+      if (this.trueMarks.has(keyOf(dose)) && !isMark(dose))
+        this.faults.push(`a wrong clock undid a mark: ${keyOf(dose)}`);
+    }
+
     const logged = new Set<string>();
     for (const log of logs) {
       if (logged.has(keyOf(log))) this.faults.push(`logged twice: ${keyOf(log)}`);
       logged.add(keyOf(log));
-      if (!isMark(log.status) && !this.med(log.medId).find(log)?.fixedAt)
+      if (!isMark(log) && !this.med(log.medId).find(log)?.fixedAt)
         this.faults.push(`pending, and never came: ${keyOf(log)}`);
     }
   }
 
   private actOn(medId: string, dose: Expected, zone: string) {
-    dose.aside = undefined;
+    this.trueMarks.delete(keyOf({ ...dose, medId }));
+    const med = this.med(medId);
+    med.doubted = med.doubted.filter((one) => !isSame(one, dose));
     dose.fixedAt ??= instant(dose, zone);
-    return this.med(medId).keep(dose);
+    return med.keep(dose);
   }
 
   mark(medId: string, dose: Expected, as: string, { now, zone }: Clock) {
     this.actOn(medId, dose, zone).mark = { as, at: now };
+    if (this.isClockRight) this.trueMarks.add(keyOf({ ...dose, medId }));
     dose.snooze &&= { ...dose.snooze, until: 0 };
   }
 
   unmark(medId: string, dose: Expected, clock: Clock) {
     const med = this.med(medId);
     const hasCome = nameOf(dose) <= readingOf(clock);
-    dose.mark = undefined;
+    this.actOn(medId, dose, clock.zone).mark = undefined;
     dose.fixedAt = hasCome ? instant(dose, clock.zone) : undefined;
     const hasMoved = (med.rowOf(dose)?.time ?? dose.time) !== dose.time;
     dose.isOneOff ||= !hasCome && hasMoved && med.isDoseDay(dose.date);

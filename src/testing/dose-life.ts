@@ -12,6 +12,7 @@ import {
   type Expected,
   type Form,
 } from "./dose-judge-med";
+import { brokenByEdit } from "./dose-promises";
 import { seededRandom } from "./history";
 import { dayAfter } from "./wall-clock";
 
@@ -108,8 +109,11 @@ export class Life {
       "save",
       `${id} ${rows} [${form.weekdays}] ${form.active ? "on" : "off"} from ${from}`,
     );
+    const side = () => ({ form: med.form, view: this.app.view() });
+    const before = side();
     med.save(form, from, this.app.clock());
     await this.app.save(id, { ...form, times, name: id, note: "", scheduleType }, from);
+    this.judge.faults.push(...brokenByEdit(id, before, side(), this.app.clock()));
     this.check();
   }
 
@@ -168,7 +172,7 @@ export class Life {
       zone = this.oneOf(ZONES.filter((other) => other !== zone));
       this.note("trip", `to ${zone}`);
     } else return;
-    this.judge.clockChanged();
+    this.judge.clockChanged(this.clockError === 0);
     this.app.setClock({ now, zone });
     await this.app.sleepUntil(now + this.random(this.onceIn(2) ? 5 : 900) * MINUTE);
   }
@@ -181,7 +185,9 @@ export class Life {
     for (const id of MEDS) {
       const med = this.judge.med(id);
       for (let isBusy = true, odds = 5; isBusy; odds = 2) {
-        for (const dose of med.around(this.app.clock(), 1, 0)) await this.tend(id, dose);
+        // A mark can bar a later dose, so the list is read afresh for each.
+        for (let index = 0, dose; (dose = med.around(this.app.clock(), 1, 0)[index]); index++)
+          await this.tend(id, dose);
         isBusy = this.onceIn(med.form.active ? odds : 2);
         if (isBusy) await this.edit(id);
       }

@@ -1,7 +1,6 @@
 // The reminder tests' own reading of time zones, apart from the app's, so that each checks the other.
 
 const QUARTER_HOUR = 15 * 60_000;
-const instants = new Map<string, number>();
 
 /** A simulated year asks for the same few readings very many times. */
 function remembered<A, B, V>(work: (a: A, b: B) => V) {
@@ -26,19 +25,15 @@ export const wallOf = remembered((instant: number, timeZone: string) => {
 });
 
 /** The first instant at which the zone's clocks have reached this reading. */
-export function firstInstantAt(wall: string, zone: string) {
-  const key = `${wall} ${zone}`;
-  if (!instants.has(key)) {
-    const asUtc = Date.parse(`${wall.replace(" ", "T")}Z`);
-    const offset = Date.parse(`${wallOf(asUtc, zone).replace(" ", "T")}Z`) - asUtc;
-    let instant = asUtc - offset - 4 * QUARTER_HOUR;
-    while (wallOf(instant, zone) < wall) instant += QUARTER_HOUR;
-    // A reading that daylight saving skips is reached as the gap ends.
-    while (wallOf(instant - 60_000, zone) >= wall) instant -= 60_000;
-    instants.set(key, instant);
-  }
-  return instants.get(key)!;
-}
+export const firstInstantAt = remembered((wall: string, zone: string) => {
+  const asUtc = Date.parse(`${wall.replace(" ", "T")}Z`);
+  const offset = Date.parse(`${wallOf(asUtc, zone).replace(" ", "T")}Z`) - asUtc;
+  let instant = asUtc - offset - 4 * QUARTER_HOUR;
+  while (wallOf(instant, zone) < wall) instant += QUARTER_HOUR;
+  // A reading that daylight saving skips is reached as the gap ends.
+  while (wallOf(instant - 60_000, zone) >= wall) instant -= 60_000;
+  return instant;
+});
 
 export const daysFrom = remembered((day: string, count: number) =>
   new Date(Date.parse(day) + count * 86_400_000).toISOString().slice(0, 10),

@@ -1,6 +1,7 @@
 import type { Alert } from "@/testing/dose-judge";
 import { DAY } from "@/testing/dose-judge-med";
 import { Life, type Subject } from "@/testing/dose-life";
+import { isMark } from "@/testing/dose-promises";
 import { viewOf } from "@/testing/dose-view";
 import type { Heard } from "@/testing/fake-notifee";
 import { NotifeePhone, OS } from "@/testing/notifee-phone";
@@ -13,12 +14,10 @@ withFakeClock();
 /** The dose that a notification's link names. A repeat has no date, and means the day that it sounds. */
 function alertsIn({ at, notification }: Heard, zone: string): Alert[] {
   const link = new URL(String(notification.data?.link), "dailydo://app");
-  const {
-    medId,
-    time,
-    date = wallOf(at, zone).slice(0, 10),
-  } = Object.fromEntries(link.searchParams);
-  return medId && time ? [{ medId, date, time, at }] : [];
+  const { medId, time, date } = Object.fromEntries(link.searchParams);
+  return medId && time
+    ? [{ medId, date: date ?? wallOf(at, zone).slice(0, 10), time, at, isRepeat: !date }]
+    : [];
 }
 
 /** The whole app on a phone that ends its process, reboots, and loses background events. */
@@ -29,6 +28,7 @@ function onPhone(phone: NotifeePhone, life: Life): Subject {
   const heard: Alert[] = [];
   let judged = 0;
   let openedAt = 0;
+  let knownZone = phone.region.zone;
 
   function listen() {
     const alerts = system.heard.slice(judged).flatMap((one) => alertsIn(one, phone.region.zone));
@@ -42,6 +42,22 @@ function onPhone(phone: NotifeePhone, life: Life): Subject {
     await phone.handleEvents();
     listen();
     return result;
+  }
+
+  /** Android shows every due dose. iOS must do so after a journey, which may have jumped over one. */
+  function lookAtNotifications() {
+    const { ledger } = phone.app!;
+    const mustShow = OS === "android" || knownZone !== phone.region.zone;
+    knownZone = phone.region.zone;
+    const { due, listed } = viewOf(ledger.data(), ledger.context());
+    for (const { medId, date, time, status } of mustShow ? due : []) {
+      const isOutdated = listed.some(
+        (one) => one.medId === medId && one.date > date && isMark(one),
+      );
+      const id = `dose/${medId}/${date}/${time}`;
+      if (status !== "snoozed" && !isOutdated && !system.displayed.has(id))
+        judge.faults.push(`due with no notification: ${id}`);
+    }
   }
 
   phone.dropsEvent = () => {
@@ -67,6 +83,12 @@ function onPhone(phone: NotifeePhone, life: Life): Subject {
         phone.kill();
         system.reboot();
       }
+      if (life.onceIn(6)) {
+        life.note("background sync", "runs");
+        judge.appRan(clock());
+        await act(phone.wake());
+        lookAtNotifications();
+      }
       const sounds = await act(phone.sleepUntil(end));
       const notice = sounds.find(({ notification }) => notification.id === "open-app");
       // Android tops up as it goes, so only iOS may run out, and only after a week.
@@ -81,6 +103,7 @@ function onPhone(phone: NotifeePhone, life: Life): Subject {
       }
       openedAt = Date.now();
       await act<unknown>(phone.app?.enterFront() ?? phone.open());
+      lookAtNotifications();
     },
     view: () => viewOf(phone.app!.ledger.data(), phone.app!.ledger.context()),
     save: (id, form, from) => act(phone.app!.meds.save(id, form, from)),
@@ -107,6 +130,7 @@ const AT_LEAST = {
   "clock ahead": 5,
   "clock behind": 5,
   "clock put right": 10,
+  "background sync": 40,
   reboot: 10,
   "force stop": 10,
   // iOS runs no code when a notification arrives.
@@ -115,9 +139,7 @@ const AT_LEAST = {
 
 test("in a restless year, every unmarked dose alerts, and none comes or is logged twice", async () => {
   const phone = new NotifeePhone();
-  const life = new Life(Number(process.env.SEED ?? 0) + (OS === "android" ? 11 : 12), (lived) =>
-    onPhone(phone, lived),
-  );
+  const life = new Life(OS === "android" ? 11 : 12, (lived) => onPhone(phone, lived));
   await life.live(365);
 
   const logged = rowsOf(phone.app!.ledger.data()).doseLogs.map(

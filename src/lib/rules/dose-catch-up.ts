@@ -1,4 +1,4 @@
-import { DAY, HOUR, isoOf, shiftDay } from "./calendar";
+import { HOUR, isoOf, shiftDay } from "./calendar";
 import {
   accept,
   applyChange,
@@ -11,9 +11,10 @@ import {
   type Moment,
   type Outcome,
 } from "./data";
-import { missingLogs } from "./dose-marks";
-import { dueDose, isDoubted, isMarked, LOOKBACK_DAYS, wallOf, withoutMark } from "./doses";
+import { missingLogs, NO_DOUBT } from "./dose-marks";
+import { dueDose, isDoubted, isMarked, LOOKBACK_DAYS, STAYS_ON_HOME_MS } from "./doses";
 import type { DoseLog, Med } from "./records";
+import { wallOf } from "./slots";
 import { allRows, rowFilter, rowsSince } from "./table";
 import { instantOf, nextMinuteAt } from "./zone";
 
@@ -26,19 +27,25 @@ const isAhead = (log: DoseLog, { now, zone }: Moment) =>
   Date.parse(log.scheduledFor) > now && instantOf(log.date, log.time, zone) > now;
 
 /**
- * A mark from days ahead was made either under a wrong clock or before one. It is set aside while
- * it lies ahead, so that its dose alerts, and dropped only once this clock has held for half a day.
+ * A mark that lies ahead was made either under a wrong clock or before one, so it is kept but does
+ * not count until its time. Once this clock has held so long that by the other the dose would have
+ * left Home, doubting it cannot double it, and the doubt lasts for as long as the dose is due.
  */
-function judgeMark(log: DoseLog, moment: Moment): Change {
-  const { now } = moment;
-  const ahead = Date.parse(log.actedAt ?? "") - now;
-  const doubtedAt = ahead > HALF_A_DAY && ahead < LOOKBACK_DAYS * DAY ? isoOf(now) : undefined;
-  if (!isDoubted(log, now))
-    return doubtedAt === log.doubtedAt ? {} : { put: { doseLogs: [{ ...log, doubtedAt }] } };
-  if (now - Date.parse(log.doubtedAt!) < HALF_A_DAY) return {};
-  return isAhead(log, moment)
-    ? { remove: { doseLogs: [log.id] } }
-    : { put: { doseLogs: [{ ...withoutMark(log), doubtedAt: undefined }] } };
+function weighMark(log: DoseLog, moment: Moment): DoseLog[] {
+  const { now, zone } = moment;
+  const markedAt = Date.parse(log.actedAt ?? "");
+  if (!isDoubted(log, now)) {
+    if (markedAt - now > HALF_A_DAY && isAhead(log, moment))
+      return [{ ...log, doubtedAt: isoOf(now) }];
+    return log.doubtedAt ? [{ ...log, ...NO_DOUBT }] : [];
+  }
+  const leavesHome = Math.max(
+    instantOf(shiftDay(log.date, 1), "00:00", zone),
+    instantOf(log.date, log.time, zone) + STAYS_ON_HOME_MS,
+  );
+  const byOtherClock = markedAt + now - Date.parse(log.doubtedAt!);
+  const isSafe = markedAt < leavesHome && leavesHome <= byOtherClock;
+  return isSafe && !log.doubtedUntil ? [{ ...log, doubtedUntil: isoOf(leavesHome) }] : [];
 }
 
 /**
@@ -69,7 +76,7 @@ function mendFuture(data: Data, moment: Moment): Change {
   return combine(
     { remove: { doseLogs: early.map(({ id }) => id) } },
     ...allRows(data.meds).map((med) => followClock(data, med, moment)),
-    ...logs.filter(isMarked).map((log) => judgeMark(log, moment)),
+    { put: { doseLogs: logs.filter(isMarked).flatMap((log) => weighMark(log, moment)) } },
   );
 }
 

@@ -8,7 +8,6 @@ import {
   isDoseDay,
   isMarked,
   LOOKBACK_DAYS,
-  nearest,
   pastDoses,
   slotsOf,
   SNOOZE_MS,
@@ -18,9 +17,12 @@ import {
 } from "./doses";
 import { LIMITS } from "./limits";
 import type { DoseLog, Med } from "./records";
+import { nearest } from "./slots";
 import type { Table } from "./table";
 
 export type Mark = "taken" | "skipped";
+
+export const NO_DOUBT = { doubtedAt: undefined, doubtedUntil: undefined };
 
 export const logFor = (dose: Dose, { newId }: Context): DoseLog => ({
   ...(dose.log ?? {
@@ -48,7 +50,7 @@ function withLog(dose: Dose, fields: Partial<DoseLog>, context: Context): Outcom
   const log = {
     ...logFor(dose, context),
     actedAt: isoOf(context.now),
-    doubtedAt: undefined,
+    ...NO_DOUBT,
     ...fields,
   };
   return { change: { put: { doseLogs: [log] } }, result: { ...dose, log } };

@@ -1,22 +1,13 @@
-import {
-  daysAround,
-  HOUR,
-  isDay,
-  isTime,
-  MINUTE,
-  shiftDay,
-  wallClock,
-  weekdayOf,
-} from "./calendar";
+import { daysAround, HOUR, isDay, isTime, MINUTE, shiftDay, weekdayOf } from "./calendar";
 import type { Data, Moment } from "./data";
 import type { DoseLog, Med, Slot } from "./records";
+import { datesBarredBy, nearest, slotIdOf, standInAt, wallOf, type Place } from "./slots";
 import { allRows, groupedBy, memoize, rowById, rowsSince, type Table } from "./table";
 import { dayAt, instantOf, nextMinuteAt } from "./zone";
 
 // The past is the logs, and the future is the schedule. A dose that has a log is a dose whatever
 // the schedule now says, and the schedule says nothing about the time before it was saved.
 
-export type Place = { date: string; time: string };
 /** A dose is named by a med, a local date and a time, whatever the time zone. */
 export type DoseName = Place & { medId: string };
 export type Dose = DoseName & {
@@ -33,13 +24,10 @@ export type MedData = Pick<Data, "meds" | "doseLogs">;
 
 export const SNOOZE_MS = 10 * MINUTE;
 export const LOOKBACK_DAYS = 7;
-const STAYS_ON_HOME_MS = 12 * HOUR;
+export const STAYS_ON_HOME_MS = 12 * HOUR;
 
 /** Also the dose's notification id. */
 export const doseKey = ({ medId, date, time }: DoseName) => `dose/${medId}/${date}/${time}`;
-
-/** A wall-clock reading that sorts as text. */
-export const wallOf = ({ date, time }: Place) => `${date}T${time}`;
 
 export const isMarked = (log: DoseLog | undefined) =>
   log?.status === "taken" || log?.status === "skipped";
@@ -79,51 +67,25 @@ function logsSince(table: Table<DoseLog>, day: string) {
 }
 
 export const isDoubted = (log: DoseLog, now: number) =>
-  !!log.doubtedAt && now < Date.parse(log.actedAt ?? "");
+  !!log.doubtedAt && now < Date.parse(log.doubtedUntil ?? log.actedAt ?? "");
 
-/** A mark that does not count leaves its dose unmarked. */
-export const withoutMark = (log: DoseLog): DoseLog => ({
-  ...log,
-  status: "pending",
-  actedAt: null,
-});
+const withoutMark = (log: DoseLog): DoseLog => ({ ...log, status: "pending", actedAt: null });
 
-/** The slot that a log was made under, or if that is gone, the one that now has its time. */
-export const slotOfLog = (med: Med, log: DoseLog) =>
-  slotsOf(med).find(({ id }) => id === log.slotId) ??
-  slotsOf(med).find(({ time }) => time === log.time);
-
-/**
- * The occurrence of a time that is nearest to a dose. It is back over midnight by six hours at
- * most: a morning dose moved to the evening means this evening, not last night.
- */
-export function nearest(from: Place, time: string): Place {
-  const later = wallClock(from.date, time) - wallClock(from.date, from.time);
-  return { date: shiftDay(from.date, later <= -12 * HOUR ? 1 : later >= 18 * HOUR ? -1 : 0), time };
-}
-
-const standInAt = (slot: Slot | undefined, place: Place) =>
-  slot?.standIns?.find((standIn) => wallOf(standIn) === wallOf(place));
-
-/**
- * The dates on which a slot's time does not come. A log from before a move uses up the nearest
- * occurrence, and a mark also the one on its own date and any within 12 hours.
- */
+/** The dates on which a slot's time does not come, since their dose is at another time. */
 export function spentDates(slot: Slot, logs: DoseLog[], zone: string) {
   const { time, after, standIns = [] } = slot;
-  const isTooClose = (log: DoseLog, date: string) =>
-    date === log.date ||
-    Math.abs(instantOf(date, time, zone) - instantOf(log.date, log.time, zone)) <= 12 * HOUR;
-  const older = logs.filter((log) => log.time !== time && !standInAt(slot, log));
+  const fromBeforeMove = logs.filter((log) => log.time !== time && !standInAt(slot, log));
   return [
     after?.slice(0, 10),
     ...standIns.map(({ insteadOf }) => insteadOf),
-    ...older.map((log) => nearest(log, time).date),
-    ...older
-      .filter(isMarked)
-      .flatMap((log) => daysAround(log.date, -1, 1).filter((date) => isTooClose(log, date))),
+    ...fromBeforeMove.flatMap((log) =>
+      isMarked(log) ? datesBarredBy(log, time, zone) : nearest(log, time).date,
+    ),
   ];
 }
+
+export const slotOfLog = (med: Med, log: DoseLog) =>
+  slotsOf(med).find(({ id }) => id === slotIdOf(log));
 
 /** A med's doses on the given run of days, in order. */
 export function dosesOn(
@@ -134,11 +96,8 @@ export function dosesOn(
 ): Dose[] {
   const [eve, morrow] = [shiftDay(days[0]!, -1), shiftDay(days.at(-1)!, 1)];
   const byDate = logsSince(table, eve);
-  const logsOn = (date: string) =>
-    (byDate.get(med.id + date) ?? [])
-      .filter((log) => !log.replaced)
-      .map((log) => (isDoubted(log, now) ? withoutMark(log) : log));
-  const logs = [eve, ...days, morrow].flatMap(logsOn);
+  const logsOn = (date: string) => (byDate.get(med.id + date) ?? []).filter((log) => !log.replaced);
+  const logs = [eve, ...days, morrow].flatMap(logsOn).filter((log) => !isDoubted(log, now));
   const slots = (med.active ? slotsOf(med) : []).map((slot) => {
     const own = logs.filter((log) => slotOfLog(med, log) === slot);
     return { ...slot, spent: spentDates(slot, own, zone) };
@@ -167,7 +126,12 @@ export function dosesOn(
         for (const standIn of slot.standIns ?? [])
           if (standIn.date === date) put(standIn.time, slot);
     }
-    for (const log of logsOn(date)) put(log.time, slotOfLog(med, log), log);
+    for (const log of logsOn(date)) {
+      // A mark in doubt counts for nothing, so only the schedule can give it a dose.
+      const planned = doses.get(log.time);
+      if (!isDoubted(log, now)) put(log.time, slotOfLog(med, log), log);
+      else if (planned) Object.assign(planned, { comesDue: true, log: withoutMark(log) });
+    }
     return [...doses.values()].sort((a, b) => (a.time < b.time ? -1 : 1));
   });
 }
@@ -181,7 +145,7 @@ export const pastDoses = (logs: Table<DoseLog>, med: Med, moment: Moment) =>
 /** The unmarked doses still to come within this many days, in order. */
 export const comingDoses = (logs: Table<DoseLog>, med: Med, moment: Moment, days = 15) =>
   dosesOn(logs, med, daysAround(moment.today, 0, days), moment).filter(
-    (dose) => dose.comesDue && dose.at > moment.now && !isMarked(dose.log),
+    (dose) => med.active && dose.comesDue && dose.at > moment.now && !isMarked(dose.log),
   );
 
 /** A med's latest dose, while it is unmarked and its alert is recent. */

@@ -161,6 +161,12 @@ test("a time added beside a mark is asked about, and starts on the day chosen", 
   expect(taken().edit("10:00", {}, "tomorrow").sees()).toBe("none | 7 10:00, 8 10:00, 9 10:00");
 });
 
+test("a marked time that is removed, added again and then moved does not come again that day", () => {
+  const user = withMed("07:00 20:00").edit("07:00>08:00 20:00").at("6 09:00").take("6 08:00");
+  user.edit("20:00").edit("08:00 20:00").edit("08:00>10:00 20:00");
+  expect(user.sees()).toBe("none | 6 20:00, 7 10:00, 7 20:00");
+});
+
 test("renaming a med, adding a time or removing one leaves its due dose due", () => {
   const user = withMed("08:00")
     .at("6 09:00")
@@ -201,6 +207,22 @@ describe("a wrong clock that is put right", () => {
     const user = withMed("08:00").at("9 08:05").take("9 08:00").at("6 09:00");
     expect(user.sees()).toBe("6 08:00 | 7 08:00, 8 08:00, 9 08:00");
     expect(user.at("7 09:00").at("9 08:30").sees()).toMatch(/^9 08:00/);
+  });
+
+  test("does so too if it ran weeks ahead, unless that time has since been removed", () => {
+    const user = () => withMed("08:00 20:00").at("26 08:05").take("26 08:00").at("6 09:00");
+    expect(user().at("8 09:00").at("26 08:30").sees()).toMatch(/^26 08:00/);
+    expect(user().edit("20:00").at("8 09:00").at("26 07:00").sees()).toBe(
+      "25 20:00 | 26 20:00, 27 20:00, 28 20:00",
+    );
+  });
+
+  test.each([
+    ["6 21:00", "9 21:00"],
+    ["8 09:00", "11 09:00"],
+  ])("after running behind until %s has lost no mark", (wrong, right) => {
+    const user = withMed("08:00").at("9 08:05").take("9 08:00").at("6 08:10").at(wrong).at(right);
+    expect(user.listed("2027-01-09")).toEqual(["08:00 taken"]);
   });
 
   test("after running behind keeps every mark, and logs nothing from before the med existed", () => {

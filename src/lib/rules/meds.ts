@@ -1,6 +1,6 @@
 import { shiftDay } from "./calendar";
 import { refuse, type Change, type Context, type Data, type Moment, type Outcome } from "./data";
-import { missingLogs } from "./dose-marks";
+import { logFor, missingLogs } from "./dose-marks";
 import {
   comingDoses,
   dosesOn,
@@ -14,8 +14,8 @@ import {
 } from "./doses";
 import type { MedForm } from "./forms";
 import { moveDoses } from "./moved-time";
-import type { Med, Slot } from "./records";
-import { rowById, rowsSince, withRows } from "./table";
+import type { DoseLog, Med, Slot } from "./records";
+import { rowById, rowsSince, withRows, type Table } from "./table";
 import { oneLine } from "./text";
 import { nextMinuteAt } from "./zone";
 
@@ -59,14 +59,13 @@ function startOf(before: Med | undefined, moment: Moment): Med["activeSince"] {
   return last?.rewoundTo && start.wall <= last.wall ? { ...last, rewoundTo: start.wall } : start;
 }
 
-/** The logs to write so that all that has come under this schedule is logged, and names its slot. */
-function closingLogs({ doseLogs }: MedData, med: Med, context: Context) {
-  const adopted = rowsSince(doseLogs, shiftDay(context.today, -LOOKBACK_DAYS)).flatMap((log) => {
-    const slotId = log.medId === med.id && slotOfLog(med, log)?.id;
-    return slotId && slotId !== log.slotId ? { ...log, slotId } : [];
+/** A time that is removed and comes back is the same time, so its marks hold if it then moves. */
+const adoptedLogs = (logs: Table<DoseLog>, med: Med, { today }: Moment) =>
+  rowsSince(logs, shiftDay(today, -LOOKBACK_DAYS)).flatMap((log) => {
+    const isOrphan = log.medId === med.id && !slotOfLog(med, log);
+    const heir = isOrphan && slotsOf(med).find(({ time }) => time === log.time);
+    return heir ? { ...log, slotId: heir.id } : [];
   });
-  return [...adopted, ...missingLogs(doseLogs, med, context)];
-}
 
 /** A day that is taken off the schedule takes its stand-ins with it. */
 function onDaysKept(slot: Slot, before: Med, form: MedForm): Slot {
@@ -99,7 +98,8 @@ export function saveMed(
   }
 
   // The new schedule starts from now. Its days change first, and then the doses that are left move.
-  const closing = before ? closingLogs(data, before, context) : [];
+  const closing = before ? missingLogs(data.doseLogs, before, context) : [];
+  const logs = withRows(data.doseLogs, closing, []);
   const paired = pairedTimes(before, form).map(({ time, slot }) => ({
     time,
     slot: slot && onDaysKept(slot, before!, form),
@@ -115,14 +115,19 @@ export function saveMed(
   };
   const after = addedFrom === "tomorrow" ? `${context.today}T23:59` : undefined;
   const added = (time: string) => ({ id: form.times.find((row) => row.time === time)!.id, after });
-  const { slots, logged, unlogged } = moveDoses(
-    withRows(data.doseLogs, closing, []),
+  const { slots, dueNow, unlogged } = moveDoses(
+    logs,
     unmoved,
     paired.map(({ time, slot }) => ({ ...(slot ?? added(time)), time })),
     context,
   );
   const med = { ...fields, activeSince, slots };
-  const doseLogs = [...closing.filter((log) => !unlogged.includes(log.id)), ...logged];
+  const logged = dosesOn(withRows(logs, [], unlogged), med, [context.today], context)
+    .filter((dose) => !dose.log && dueNow.includes(dose.time))
+    .map((dose) => logFor(dose, context));
+  const doseLogs = [...closing, ...adoptedLogs(logs, med, context), ...logged].filter(
+    (log) => !unlogged.includes(log.id),
+  );
   return {
     change: { put: { meds: [med], doseLogs }, remove: { doseLogs: unlogged } },
     result: med,
@@ -131,7 +136,10 @@ export function saveMed(
 
 /** The dose that would be due, and the one that would come next, if this form were saved. */
 export function previewMed(data: MedData, id: string, form: MedForm, context: Context) {
-  const { change, result: med } = saveMed(data, id, form, "today", context);
+  // A table keeps a place for every id that it has seen, so each preview uses the same few.
+  let made = 0;
+  const newId = () => `preview-${made++}`;
+  const { change, result: med } = saveMed(data, id, form, "today", { ...context, newId });
   const logs = withRows(data.doseLogs, change.put?.doseLogs ?? [], change.remove?.doseLogs ?? []);
   return { due: dueDose(logs, med, context), next: comingDoses(logs, med, context)[0] };
 }

@@ -1,5 +1,6 @@
 import type { Access, NoticeOptions, Reminders } from "../device/reminders";
 import { DAY } from "../rules/calendar";
+import { doseKey, dosesDueNow } from "../rules/doses";
 import { planReminders, type Alert } from "../rules/reminder-plan";
 import { allRows } from "../rules/table";
 import { t } from "./language";
@@ -88,6 +89,14 @@ export async function applyPlan(reminders: Reminders, ledger: Ledger, locale: Lo
     const shown = showing.find(({ id }) => id === alert.id);
     const mustPost = shown ? shown.stamp !== options.stamp : alert.kind === "dose";
     if (mustPost && !isStale()) await attempt(reminders.show(alert.id, alert.at, options));
+  }
+
+  // A journey east can jump over a wall-clock trigger, which then never fires.
+  const isNewZone = pending.some((one) => !one.stamp.includes(context.zone) && !isOfLostMed(one));
+  const due = capabilities.repeats && isNewZone ? dosesDueNow(ledger.data(), context) : [];
+  for (const alert of plan.current.filter(({ id }) => due.map(doseKey).includes(id))) {
+    if (!showing.some(({ id }) => id === alert.id) && !isStale())
+      await attempt(reminders.show(alert.id, alert.at, optionsFor(alert)));
   }
 
   const known = new Map(

@@ -76,6 +76,8 @@ export const doseLogSchema = v.object({
   slotId: v.optional(id),
   /** When the clock was first seen to be well before this mark. */
   doubtedAt: v.optional(instant),
+  /** When the mark counts again, if that is later than `actedAt`. */
+  doubtedUntil: v.optional(instant),
   /** Version 1 left this log behind when its dose moved. */
   replaced: v.optional(v.boolean()),
 });
