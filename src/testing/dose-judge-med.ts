@@ -75,10 +75,11 @@ export class JudgedMed {
   believe(dose: Expected) {
     if (!this.doubted.includes(dose)) return;
     this.doubted = this.doubted.filter((one) => one !== dose);
-    const oneOff = this.find(dose)?.row === dose.row ? this.find(dose) : undefined;
+    const oneOff = this.doses.find((one) => isSame(one, dose) && one.row === dose.row);
     const countsFor = oneOff?.countsFor ?? nearest(dose, (this.rowOf(dose) ?? dose).time).date;
-    this.forget((one) => isSame(one, dose));
-    this.keep({ ...dose, countsFor, isOneOff: !!oneOff });
+    this.forget((one) => one === oneOff);
+    // It goes first, to stand for any dose of another row that has come to its place meanwhile.
+    this.doses.unshift({ ...dose, countsFor, isOneOff: !!oneOff });
   }
 
   /** The row's other doses that count for this one, and its marks that are too close to it. */
@@ -95,7 +96,9 @@ export class JudgedMed {
 
   /** Every dose from one date to another, earliest first. */
   on(first: string, last: string, zone: string) {
-    const all = this.doses.filter(({ date }) => date >= first && date <= last);
+    const all = this.doses.filter(
+      (dose) => dose.date >= first && dose.date <= last && this.find(dose) === dose,
+    );
     for (let date = first; this.form.active && date <= last; date = dayAfter(date)) {
       for (const { id: row, time, notOn } of this.isDoseDay(date) ? this.form.times : []) {
         const dose = { row, date, time };
@@ -163,12 +166,18 @@ export class JudgedMed {
   private move(doses: Expected[], inDoubt: Expected[], clock: Clock) {
     const [reading, today] = [readingOf(clock), todayOf(clock)];
     const hasPassed = (place: Place) => nameOf(place) <= reading;
+    const aimedAt = new Set<string>();
     const leaving = doses.flatMap((dose) => {
       const { time } = this.rowOf(dose)!;
       const [near, ownDay] = [nearest(dose, time), { date: dose.date, time }];
       const keepsDay =
         !this.isDoseDay(near.date) && this.isDoseDay(dose.date) && !hasPassed(ownDay);
       const place = keepsDay ? ownDay : near;
+      if (this.isDoubted(dose) && aimedAt.has(nameOf(place))) {
+        this.forget((one) => one === dose);
+        return [];
+      }
+      aimedAt.add(nameOf(place));
       const ownDate = dose.isOneOff ? dose.countsFor : dose.date;
       dose.countsFor = this.isDoseDay(place.date) ? place.date : ownDate;
       dose.isOneOff = true;

@@ -52,7 +52,12 @@ export class Life {
   private rows = 0;
   private clockError = 0;
 
-  constructor(seed: number, subjectFor: (life: Life) => Subject) {
+  /** At a visit, each med is edited about once in `editOdds` times, and then often again. */
+  constructor(
+    seed: number,
+    subjectFor: (life: Life) => Subject,
+    private readonly editOdds = 5,
+  ) {
     this.random = seededRandom(seed);
     this.app = subjectFor(this);
   }
@@ -184,7 +189,7 @@ export class Life {
     this.check();
     for (const id of MEDS) {
       const med = this.judge.med(id);
-      for (let isBusy = true, odds = 5; isBusy; odds = 2) {
+      for (let isBusy = true, odds = this.editOdds; isBusy; odds = 2) {
         // A mark can bar a later dose, so the list is read afresh for each.
         for (let index = 0, dose; (dose = med.around(this.app.clock(), 1, 0)[index]); index++)
           await this.tend(id, dose);

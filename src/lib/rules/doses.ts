@@ -1,4 +1,4 @@
-import { daysAround, HOUR, isDay, isTime, MINUTE, shiftDay, weekdayOf } from "./calendar";
+import { daysAround, HOUR, isDay, isoOf, isTime, MINUTE, shiftDay, weekdayOf } from "./calendar";
 import type { Data, Moment } from "./data";
 import type { DoseLog, Med, Slot } from "./records";
 import { datesBarredBy, nearest, slotIdOf, standInAt, wallOf, type Place } from "./slots";
@@ -69,7 +69,13 @@ function logsSince(table: Table<DoseLog>, day: string) {
 export const isDoubted = (log: DoseLog, now: number) =>
   !!log.doubtedAt && now < Date.parse(log.doubtedUntil ?? log.actedAt ?? "");
 
-const withoutMark = (log: DoseLog): DoseLog => ({ ...log, status: "pending", actedAt: null });
+const startedAfresh = (log: DoseLog, at: number): DoseLog => ({
+  ...log,
+  scheduledFor: isoOf(at),
+  status: "pending",
+  actedAt: null,
+  snoozeCount: undefined,
+});
 
 /** The dates on which a slot's time does not come, since their dose is at another time. */
 export function spentDates(slot: Slot, logs: DoseLog[], zone: string) {
@@ -130,7 +136,8 @@ export function dosesOn(
       // A mark in doubt counts for nothing, so only the schedule can give it a dose.
       const planned = doses.get(log.time);
       if (!isDoubted(log, now)) put(log.time, slotOfLog(med, log), log);
-      else if (planned) Object.assign(planned, { comesDue: true, log: withoutMark(log) });
+      else if (planned)
+        Object.assign(planned, { comesDue: true, log: startedAfresh(log, planned.at) });
     }
     return [...doses.values()].sort((a, b) => (a.time < b.time ? -1 : 1));
   });

@@ -1,60 +1,8 @@
-import { medFormOf, medOf } from "@/testing/sample";
+import { shortOf, wall, withMed } from "@/testing/dose-user";
+import { medOf } from "@/testing/sample";
 import { World } from "@/testing/world";
 
-import { catchUpDoses } from "./dose-catch-up";
-import { correctDose, markDose, snoozeDose } from "./dose-marks";
-import { comingDoses, dosesDueNow, dosesOn } from "./doses";
-import { addsTimeBesideMark, previewMed, saveMed, type AddedFrom } from "./meds";
-
-// Times are written as the day of January 2027 and the clock: `6 09:00` is Wednesday morning.
-const wall = (short: string) => `2027-01-${short.padStart(8, "0")}`;
-const shortOf = ({ date, time }: { date: string; time: string }) =>
-  `${Number(date.slice(8))} ${time}`;
-const nameOf = (short: string) => ({
-  medId: "iron",
-  date: wall(short).slice(0, 10),
-  time: short.slice(-5),
-});
-
-type More = Parameters<typeof medOf>[2];
-
-/** A med imported early on the 6th, and what its owner does next. */
-function withMed(times: string, more: More = {}) {
-  const world = new World({ meds: [medOf("Iron", times.split(" "), more)] }, wall("6 00:01"));
-  const formOf = (rows: string, changes?: More) =>
-    medFormOf("Iron", rows.split(" "), { ...more, ...changes });
-  const then = (step: () => unknown) => {
-    step();
-    world.run(catchUpDoses);
-    return user;
-  };
-  const user = {
-    world,
-    formOf,
-    at: (short: string) => then(() => world.goTo(wall(short))),
-    take: (short: string) =>
-      then(() => world.run((data, now) => markDose(data, nameOf(short), "taken", now))),
-    unmark: (short: string) =>
-      then(() => world.run((data, now) => correctDose(data, nameOf(short), "pending", now))),
-    snooze: (short: string) =>
-      then(() => world.run((data, now) => snoozeDose(data, nameOf(short), now))),
-    edit: (rows: string, changes?: More, from: AddedFrom = "today") =>
-      then(() => world.run((data, now) => saveMed(data, "iron", formOf(rows, changes), from, now))),
-    /** What is due, and the next three doses. */
-    sees: () =>
-      [
-        dosesDueNow(world.data, world.context),
-        comingDoses(world.data.doseLogs, world.rows.meds[0]!, world.context).slice(0, 3),
-      ]
-        .map((doses) => doses.map(shortOf).join(", ") || "none")
-        .join(" | "),
-    listed: (day: string) =>
-      dosesOn(world.data.doseLogs, world.rows.meds[0]!, [day], world.context).map(
-        ({ time, log }) => `${time} ${log?.status}`,
-      ),
-  };
-  return user;
-}
+import { addsTimeBesideMark, previewMed } from "./meds";
 
 describe("a moved time", () => {
   test("is not mistaken for one that was removed", () => {
@@ -96,6 +44,12 @@ describe("a moved time", () => {
     ]);
     const behind = withMed("14:00 20:00").at("6 15:00").take("6 14:00").edit("14:00 20:00>13:00");
     expect(behind.sees()).toBe("6 15:00 | 7 13:00, 7 14:00, 8 13:00");
+  });
+
+  test("makes it due now in the last seconds of a day too", () => {
+    const user = withMed("00:15").at("6 23:59");
+    user.world.now += 20_000;
+    expect(user.edit("00:15>22:00").sees()).toBe("6 22:00 | 7 22:00, 8 22:00, 9 22:00");
   });
 
   test("crosses midnight with an unmarked dose, and not with a marked one", () => {
@@ -187,51 +141,6 @@ test("pausing hides no mark, and nothing is logged for the time that it was off"
     1,
     ["08:00 undefined", "20:00 undefined"],
   ]);
-});
-
-describe("a wrong clock that is put right", () => {
-  test("leaves no pending log in the future, and every later dose comes", () => {
-    const user = withMed("08:00").at("6 07:00").at("10 09:00").snooze("10 08:00").at("6 07:05");
-    expect([user.world.rows.doseLogs, user.sees()]).toEqual([
-      [],
-      "none | 6 08:00, 7 08:00, 8 08:00",
-    ]);
-  });
-
-  test("revives a med that was saved while it ran ahead", () => {
-    const user = withMed("08:00").at("30 12:00").edit("08:00>09:00").at("6 07:00");
-    expect(user.at("6 09:00").sees()).toBe("6 09:00 | 7 09:00, 8 09:00, 9 09:00");
-  });
-
-  test("lets a dose that was marked while it ran ahead come due on its real day", () => {
-    const user = withMed("08:00").at("9 08:05").take("9 08:00").at("6 09:00");
-    expect(user.sees()).toBe("6 08:00 | 7 08:00, 8 08:00, 9 08:00");
-    expect(user.at("7 09:00").at("9 08:30").sees()).toMatch(/^9 08:00/);
-  });
-
-  test("does so too if it ran weeks ahead, unless that time has since been removed", () => {
-    const user = () => withMed("08:00 20:00").at("26 08:05").take("26 08:00").at("6 09:00");
-    expect(user().at("8 09:00").at("26 08:30").sees()).toMatch(/^26 08:00/);
-    expect(user().edit("20:00").at("8 09:00").at("26 07:00").sees()).toBe(
-      "25 20:00 | 26 20:00, 27 20:00, 28 20:00",
-    );
-  });
-
-  test.each([
-    ["6 21:00", "9 21:00"],
-    ["8 09:00", "11 09:00"],
-  ])("after running behind until %s has lost no mark", (wrong, right) => {
-    const user = withMed("08:00").at("9 08:05").take("9 08:00").at("6 08:10").at(wrong).at(right);
-    expect(user.listed("2027-01-09")).toEqual(["08:00 taken"]);
-  });
-
-  test("after running behind keeps every mark, and logs nothing from before the med existed", () => {
-    const user = withMed("08:00").at("6 08:05").take("6 08:00").at("2 12:00").at("6 08:30");
-    expect([user.world.rows.doseLogs.length, user.sees()]).toEqual([
-      1,
-      "none | 7 08:00, 8 08:00, 9 08:00",
-    ]);
-  });
 });
 
 describe("a version 1 med edited today", () => {

@@ -1,6 +1,6 @@
 import { shiftDay } from "./calendar";
 import { refuse, type Change, type Context, type Data, type Moment, type Outcome } from "./data";
-import { logFor, missingLogs } from "./dose-marks";
+import { missingLogs } from "./dose-marks";
 import {
   comingDoses,
   dosesOn,
@@ -115,16 +115,13 @@ export function saveMed(
   };
   const after = addedFrom === "tomorrow" ? `${context.today}T23:59` : undefined;
   const added = (time: string) => ({ id: form.times.find((row) => row.time === time)!.id, after });
-  const { slots, dueNow, unlogged } = moveDoses(
+  const { slots, logged, unlogged } = moveDoses(
     logs,
     unmoved,
     paired.map(({ time, slot }) => ({ ...(slot ?? added(time)), time })),
     context,
   );
   const med = { ...fields, activeSince, slots };
-  const logged = dosesOn(withRows(logs, [], unlogged), med, [context.today], context)
-    .filter((dose) => !dose.log && dueNow.includes(dose.time))
-    .map((dose) => logFor(dose, context));
   const doseLogs = [...closing, ...adoptedLogs(logs, med, context), ...logged].filter(
     (log) => !unlogged.includes(log.id),
   );
