@@ -52,11 +52,10 @@ export class Life {
   private rows = 0;
   private clockError = 0;
 
-  /** At a visit, each med is edited about once in `editOdds` times, and then often again. */
   constructor(
     seed: number,
     subjectFor: (life: Life) => Subject,
-    private readonly editOdds = 5,
+    private readonly longestGap = 25 * HOUR,
   ) {
     this.random = seededRandom(seed);
     this.app = subjectFor(this);
@@ -151,7 +150,7 @@ export class Life {
   private async stayAway() {
     const clock = this.app.clock();
     const midnight = instant({ date: dayAfter(todayOf(clock)), time: "00:00" }, clock.zone);
-    let ms = (1 + this.random(this.onceIn(3) ? 40 : 1500)) * MINUTE;
+    let ms = (1 + this.random(this.onceIn(3) ? 40 : this.longestGap / MINUTE)) * MINUTE;
     if (!this.clockError && this.onceIn(50)) {
       ms = (this.met.absence ? 3 + this.random(20) : 90) * DAY;
       this.note("absence", `of ${ms / DAY} days`);
@@ -189,7 +188,7 @@ export class Life {
     this.check();
     for (const id of MEDS) {
       const med = this.judge.med(id);
-      for (let isBusy = true, odds = this.editOdds; isBusy; odds = 2) {
+      for (let isBusy = true, odds = 5; isBusy; odds = 2) {
         // A mark can bar a later dose, so the list is read afresh for each.
         for (let index = 0, dose; (dose = med.around(this.app.clock(), 1, 0)[index]); index++)
           await this.tend(id, dose);

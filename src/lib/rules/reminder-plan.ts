@@ -162,12 +162,12 @@ export function planReminders(data: Data, moment: Moment, capabilities: Capabili
       week: [...snoozes, ...repeats, ...oneShots.filter(({ at }) => at <= weekEnd)],
     };
   };
-  const { oneShots, week } =
-    (capabilities.repeats ? [true, false] : [])
-      .map((splitsDays) =>
-        coverWith(meds.flatMap((med) => repeatsOf(med, wanted, splitsDays, moment))),
-      )
-      .find((cover) => cover.week.length <= room) ?? coverWith([]);
+  const repeatingCover = (splitsDays: boolean) => {
+    if (!capabilities.repeats) return undefined;
+    const cover = coverWith(meds.flatMap((med) => repeatsOf(med, wanted, splitsDays, moment)));
+    return cover.week.length <= room ? cover : undefined;
+  };
+  const { oneShots, week } = repeatingCover(true) ?? repeatingCover(false) ?? coverWith([]);
 
   const followUps = (capabilities.persistence === "followUps" ? doses.slice(0, 2 * room) : [])
     .map((alert) => followUpsOf(alert).filter(isComing))
