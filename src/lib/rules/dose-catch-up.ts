@@ -50,7 +50,7 @@ function weighMark(log: DoseLog, moment: Moment): DoseLog[] {
 
 /**
  * While the clock is before a med's last save, its schedule runs from where the clock went back to.
- * Either clock may have been the wrong one, so afterwards that stretch keeps only its marks and what is due.
+ * Either clock may have been wrong, so afterwards that stretch keeps only its marks and what is due.
  */
 function followClock({ doseLogs }: Data, med: Med, moment: Moment): Change {
   const { at, wall, rewoundTo } = med.activeSince;

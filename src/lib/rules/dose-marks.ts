@@ -36,7 +36,7 @@ export const logFor = (dose: Dose, { newId }: Context): DoseLog => ({
     time: dose.time,
     medName: dose.med.name,
   }),
-  slotId: dose.slotId,
+  slotId: dose.slotId ?? dose.log?.slotId,
 });
 
 /** A pending log for each dose of the last week that has come and has no log. */

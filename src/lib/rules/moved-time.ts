@@ -1,4 +1,4 @@
-import { daysAround } from "./calendar";
+import { daysAround, shiftDay } from "./calendar";
 import type { Context } from "./data";
 import { logFor } from "./dose-marks";
 import { dosesOn, isDoseDay, isMarked, slotsOf, spentDates, type Dose } from "./doses";
@@ -44,11 +44,13 @@ export function moveDoses(logs: Table<DoseLog>, before: Med, slots: Slot[], cont
   const { today, zone } = context;
   const thisMinute = { date: today, time: timeAt(context.now, zone) };
   const hasPassed = (place: Place) => wallOf(place) <= wallOf(thisMinute);
-  const doses = dosesOn(logs, before, daysAround(today, -1, 2), context);
+  // A dose can move into the next day, so one day more is read than is moved.
+  const doses = dosesOn(logs, before, daysAround(today, -1, 3), context);
+  const near = doses.filter(({ date }) => date <= shiftDay(today, 2));
   const moved = slots
     .filter((slot) => slotsOf(before).some(({ id, time }) => id === slot.id && time !== slot.time))
     .map((slot) => ({ ...slot, standIns: [] as StandIn[] }));
-  const moves = movesOf(doses, moved, hasPassed);
+  const moves = movesOf(near, moved, hasPassed);
   const leaving = moves.flatMap(({ dose, isPinned }) => (isPinned ? [] : dose));
   const occupied: Place[] = doses.filter(
     (dose) => (dose.log ?? dose.insteadOf) && !leaving.includes(dose),
