@@ -1,19 +1,22 @@
-import { daysAround, HOUR, isDay, isTime, MINUTE, shiftDay, weekdayOf } from "./calendar";
+import { daysAround, HOUR, isDay, isoOf, isTime, MINUTE, shiftDay, weekdayOf } from "./calendar";
 import type { Data, Moment } from "./data";
 import type { DoseLog, Med, Slot } from "./records";
+import { datesBarredBy, nearest, slotIdOf, standInAt, wallOf, type Place } from "./slots";
 import { allRows, groupedBy, memoize, rowById, rowsSince, type Table } from "./table";
-import { dayAt, instantOf } from "./zone";
+import { dayAt, instantOf, nextMinuteAt } from "./zone";
 
 // The past is the logs, and the future is the schedule. A dose that has a log is a dose whatever
 // the schedule now says, and the schedule says nothing about the time before it was saved.
 
 /** A dose is named by a med, a local date and a time, whatever the time zone. */
-export type DoseName = { medId: string; date: string; time: string };
+export type DoseName = Place & { medId: string };
 export type Dose = DoseName & {
   med: Med;
   slotId: string | undefined;
   at: number;
   log?: DoseLog;
+  /** For a stand-in, the date whose dose it is. */
+  insteadOf?: string;
   /** A time that had passed when the med was saved can be marked, but never comes due. */
   comesDue: boolean;
 };
@@ -21,13 +24,10 @@ export type MedData = Pick<Data, "meds" | "doseLogs">;
 
 export const SNOOZE_MS = 10 * MINUTE;
 export const LOOKBACK_DAYS = 7;
-const STAYS_ON_HOME_MS = 12 * HOUR;
+export const STAYS_ON_HOME_MS = 12 * HOUR;
 
 /** Also the dose's notification id. */
 export const doseKey = ({ medId, date, time }: DoseName) => `dose/${medId}/${date}/${time}`;
-
-/** A wall-clock reading that sorts as text. */
-export const wallOf = ({ date, time }: { date: string; time: string }) => `${date}T${time}`;
 
 export const isMarked = (log: DoseLog | undefined) =>
   log?.status === "taken" || log?.status === "skipped";
@@ -35,7 +35,9 @@ export const isMarked = (log: DoseLog | undefined) =>
 /** When the dose's alert is or was due: at its time, or at the end of its snooze. */
 export function alertsAt({ at, log }: Dose) {
   if (log?.status !== "snoozed" || !log.actedAt) return at;
-  return log.snoozedUntil ? Date.parse(log.snoozedUntil) : Date.parse(log.actedAt) + SNOOZE_MS;
+  const end = log.snoozedUntil ? Date.parse(log.snoozedUntil) : Date.parse(log.actedAt) + SNOOZE_MS;
+  // After a journey west, the dose's own time can be the later.
+  return Math.max(at, end);
 }
 
 export const isSnoozing = (dose: Dose, now: number) =>
@@ -65,46 +67,79 @@ function logsSince(table: Table<DoseLog>, day: string) {
 }
 
 export const isDoubted = (log: DoseLog, now: number) =>
-  !!log.doubtedAt && now < Date.parse(log.actedAt ?? "");
+  !!log.doubtedAt && now < Date.parse(log.doubtedUntil ?? log.actedAt ?? "");
 
-/** What the schedule puts on a date. */
-function plannedOn(med: Med, date: string, now: number) {
-  const { at, wall: since, rewoundTo = since } = med.activeSince;
-  return (med.active ? slotsOf(med) : []).flatMap(({ id: slotId, time, after = "", carried }) => {
-    const wall = wallOf({ date, time });
-    const isRewound = now < at && wall >= rewoundTo && wall < since;
-    const isUsual =
-      isDoseDay(med, date) && (isRewound || (wall > after && date >= since.slice(0, 10)));
-    return [
-      ...(isUsual ? [{ slotId, time, comesDue: isRewound || wall >= since, isRewound }] : []),
-      ...(carried?.startsWith(date)
-        ? [{ slotId, time: carried.slice(11), comesDue: true, isRewound: false }]
-        : []),
-    ];
-  });
+const startedAfresh = (log: DoseLog, at: number): DoseLog => ({
+  ...log,
+  scheduledFor: isoOf(at),
+  status: "pending",
+  actedAt: null,
+  snoozeCount: undefined,
+});
+
+/** The dates on which a slot's time does not come, since their dose is at another time. */
+export function spentDates(slot: Slot, logs: DoseLog[], zone: string) {
+  const { time, after, standIns = [] } = slot;
+  const fromBeforeMove = logs.filter((log) => log.time !== time && !standInAt(slot, log));
+  return [
+    after?.slice(0, 10),
+    ...standIns.map(({ insteadOf }) => insteadOf),
+    ...fromBeforeMove.flatMap((log) =>
+      isMarked(log) ? datesBarredBy(log, time, zone) : nearest(log, time).date,
+    ),
+  ];
 }
 
-/** A med's doses on the given days, in order. */
+export const slotOfLog = (med: Med, log: DoseLog) =>
+  slotsOf(med).find(({ id }) => id === slotIdOf(log));
+
+/** A med's doses on the given run of days, in order. */
 export function dosesOn(
   table: Table<DoseLog>,
   med: Med,
   days: string[],
   { now, zone }: Moment,
 ): Dose[] {
-  const logs = logsSince(table, days[0]!);
-  const slotOf = (log: DoseLog) =>
-    slotsOf(med).find(({ id }) => id === log.slotId) ??
-    slotsOf(med).find(({ time }) => time === log.time);
+  const [eve, morrow] = [shiftDay(days[0]!, -1), shiftDay(days.at(-1)!, 1)];
+  const byDate = logsSince(table, eve);
+  const logsOn = (date: string) => (byDate.get(med.id + date) ?? []).filter((log) => !log.replaced);
+  const logs = [eve, ...days, morrow].flatMap(logsOn).filter((log) => !isDoubted(log, now));
+  const slots = (med.active ? slotsOf(med) : []).map((slot) => {
+    const own = logs.filter((log) => slotOfLog(med, log) === slot);
+    return { ...slot, spent: spentDates(slot, own, zone) };
+  });
+  const { wall, rewoundTo } = med.activeSince;
+  const since = rewoundTo && nextMinuteAt(now, zone) <= wall ? rewoundTo : wall;
+
   return days.flatMap((date) => {
-    const logged = (logs.get(med.id + date) ?? [])
-      .filter((log) => !log.replaced && !isDoubted(log, now))
-      .map((log) => ({ slotId: slotOf(log)?.id, time: log.time, comesDue: true, log }));
-    const planned = plannedOn(med, date, now).filter(
-      (one) => !one.isRewound || !logged.some(({ slotId }) => slotId === one.slotId),
-    );
-    return [...new Map([...planned, ...logged].map((dose) => [dose.time, dose])).values()]
-      .map((dose) => ({ ...dose, med, medId: med.id, date, at: instantOf(date, dose.time, zone) }))
-      .sort((a, b) => a.at - b.at);
+    const doses = new Map<string, Dose>();
+    const put = (time: string, slot: Slot | undefined, log?: DoseLog) =>
+      doses.set(time, {
+        med,
+        medId: med.id,
+        date,
+        time,
+        at: instantOf(date, time, zone),
+        slotId: slot?.id,
+        log,
+        insteadOf: standInAt(slot, { date, time })?.insteadOf,
+        comesDue: !!log || wallOf({ date, time }) >= since,
+      });
+    if (date >= since.slice(0, 10)) {
+      for (const slot of isDoseDay(med, date) ? slots : [])
+        if (!slot.spent.includes(date)) put(slot.time, slot);
+      for (const slot of slots)
+        for (const standIn of slot.standIns ?? [])
+          if (standIn.date === date) put(standIn.time, slot);
+    }
+    for (const log of logsOn(date)) {
+      // A mark in doubt counts for nothing, so only the schedule can give it a dose.
+      const planned = doses.get(log.time);
+      if (!isDoubted(log, now)) put(log.time, slotOfLog(med, log), log);
+      else if (planned)
+        Object.assign(planned, { comesDue: true, log: startedAfresh(log, planned.at) });
+    }
+    return [...doses.values()].sort((a, b) => (a.time < b.time ? -1 : 1));
   });
 }
 
@@ -117,7 +152,7 @@ export const pastDoses = (logs: Table<DoseLog>, med: Med, moment: Moment) =>
 /** The unmarked doses still to come within this many days, in order. */
 export const comingDoses = (logs: Table<DoseLog>, med: Med, moment: Moment, days = 15) =>
   dosesOn(logs, med, daysAround(moment.today, 0, days), moment).filter(
-    (dose) => dose.comesDue && dose.at > moment.now && !isMarked(dose.log),
+    (dose) => med.active && dose.comesDue && dose.at > moment.now && !isMarked(dose.log),
   );
 
 /** A med's latest dose, while it is unmarked and its alert is recent. */

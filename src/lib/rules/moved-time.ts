@@ -1,68 +1,94 @@
-import { DAY, HOUR, isoOf, wallClock } from "./calendar";
-import type { Moment } from "./data";
-import { isDoseDay, isMarked, wallOf, type Dose } from "./doses";
-import type { DoseLog, Slot } from "./records";
-import { timeAt } from "./zone";
+import { daysAround, shiftDay } from "./calendar";
+import type { Context } from "./data";
+import { logFor } from "./dose-marks";
+import { dosesOn, isDoseDay, isMarked, slotsOf, spentDates, type Dose } from "./doses";
+import type { DoseLog, Med, Slot } from "./records";
+import type { StandIn } from "./records/meds";
+import { nearest, wallOf, type Place } from "./slots";
+import { rowsSince, type Table } from "./table";
+import { instantOf, timeAt } from "./zone";
 
-const shifted = ({ date, time }: Dose, ms: number) =>
-  isoOf(wallClock(date, time) + ms).slice(0, 16);
+const isAmong = (places: Place[], place: Place) => places.map(wallOf).includes(wallOf(place));
 
-/**
- * How far a dose moves to reach the nearest occurrence of a new time. It goes back over midnight by
- * six hours at most: a morning dose moved to the evening means this evening, not last night.
- */
-function distanceTo(time: string, dose: Dose) {
-  const sameDay = wallClock(dose.date, time) - wallClock(dose.date, dose.time);
-  return sameDay <= -12 * HOUR ? sameDay + DAY : sameDay >= 18 * HOUR ? sameDay - DAY : sameDay;
+/** The nearest occurrence of the new time, or if that day has no doses, the one on the dose's own. */
+function targetOf(dose: Dose, time: string, hasPassed: (place: Place) => boolean) {
+  const [near, ownDay] = [nearest(dose, time), { date: dose.date, time }];
+  const leavesDoseDays = isDoseDay(dose.med, dose.date) && !isDoseDay(dose.med, near.date);
+  return leavesDoseDays && !hasPassed(ownDay) ? ownDay : near;
 }
 
-const latest = (...walls: string[]) => walls.sort().at(-1) ?? "";
+type MovedSlot = Slot & { standIns: StandIn[] };
+type Move = { dose: Dose; slot: MovedSlot; target: Place; isPinned: boolean };
+
+/** A dose is pinned if it is due and its target has passed too, or if its doubted mark may yet stand. */
+function movesOf(doses: Dose[], slots: MovedSlot[], hasPassed: (place: Place) => boolean) {
+  const moves: Move[] = [];
+  for (const dose of doses.filter(({ comesDue, log }) => comesDue && !isMarked(log))) {
+    const slot = slots.find(({ id }) => id === dose.slotId);
+    if (!slot) continue;
+    const target = targetOf(dose, slot.time, hasPassed);
+    const isInDoubt = !!dose.log?.doubtedAt;
+    const isShared = moves.some((move) => move.slot === slot && move.target.date === target.date);
+    const isPinned = isInDoubt || (hasPassed(dose) && hasPassed(target));
+    if (!isInDoubt || !isShared) moves.push({ dose, slot, target, isPinned });
+  }
+  return moves;
+}
 
 /**
- * A slot at its new time. `doses` are all the med's, from a week back, before the move. One dose is
- * in play: the last, if it is unmarked and its new time is still to come, or else the next.
+ * Takes the unmarked doses around now from the times of `before` to those of `slots`. A dose stays
+ * where it is if it is pinned or its way is barred, and otherwise goes to its target, or to
+ * this minute if Home would not show it there. Each that the schedule would lose is a stand-in.
  */
-export function moveSlot(
-  slot: Slot,
-  time: string,
-  doses: Dose[],
-  { now, today, zone }: Moment,
-): { slot: Slot; unlog?: DoseLog } {
-  const nowWall = wallOf({ date: today, time: timeAt(now, zone) });
-  const target = (dose: Dose) => shifted(dose, distanceTo(time, dose));
-  const own = doses.filter((dose) => dose.slotId === slot.id && dose.comesDue);
-  const last = own.findLast((dose) => dose.log);
-  const dose =
-    last && !isMarked(last.log) && target(last) > nowWall ? last : own.find((one) => !one.log);
-
-  // The new time never stands for a dose that has been, nor comes near a mark.
-  const been = own.filter((one) => one.log && one !== dose);
-  const bars = been.flatMap((one) =>
-    isMarked(one.log) ? [target(one), `${one.date}T23:59`, shifted(one, 12 * HOUR)] : target(one),
+export function moveDoses(logs: Table<DoseLog>, before: Med, slots: Slot[], context: Context) {
+  const { today, zone } = context;
+  const thisMinute = { date: today, time: timeAt(context.now, zone) };
+  const hasPassed = (place: Place) => wallOf(place) <= wallOf(thisMinute);
+  // A dose can move into the next day, so one day more is read than is moved.
+  const doses = dosesOn(logs, before, daysAround(today, -1, 3), context);
+  const near = doses.filter(({ date }) => date <= shiftDay(today, 2));
+  const moved = slots
+    .filter((slot) => slotsOf(before).some(({ id, time }) => id === slot.id && time !== slot.time))
+    .map((slot) => ({ ...slot, standIns: [] as StandIn[] }));
+  const moves = movesOf(near, moved, hasPassed);
+  const leaving = moves.flatMap(({ dose, isPinned }) => (isPinned ? [] : dose));
+  const occupied: Place[] = doses.filter(
+    (dose) => (dose.log ?? dose.insteadOf) && !leaving.includes(dose),
   );
-  const after = latest(...bars, slot.notBefore ?? "");
-  const moved = { id: slot.id, time, notBefore: slot.notBefore, after: after || undefined };
-  if (!dose) return { slot: moved };
+  const doubted = rowsSince(logs, today).filter((log) => log.medId === before.id && log.doubtedAt);
+  const logged: DoseLog[] = [];
+  const unlogged: string[] = [];
 
-  const others = doses.filter((one) => one.log && one !== dose).map(wallOf);
-  const isFree = (wall: string) => wall > after && !others.includes(wall);
-  const isScheduled = (wall: string) =>
-    wall > nowWall && isFree(wall) && isDoseDay(dose.med, wall.slice(0, 10));
-  const to = target(dose);
-  if (
-    isScheduled(to) ||
-    (!isDoseDay(dose.med, to.slice(0, 10)) && isScheduled(wallOf({ ...dose, time })))
-  ) {
-    return { slot: moved, unlog: dose.log };
+  for (const { dose, slot, target, isPinned } of moves) {
+    const marks = doses.flatMap(({ slotId, log }) =>
+      slotId === slot.id && isMarked(log) ? log! : [],
+    );
+    const isBarred = spentDates({ ...slot, standIns: [] }, marks, zone).includes(target.date);
+    // Two doses that go to one occurrence are one dose.
+    if (!isBarred && !dose.log && slot.standIns.some((one) => one.insteadOf === target.date))
+      continue;
+
+    const isOutOfSight =
+      target.date < today ||
+      occupied.some((place) => hasPassed(place) && wallOf(place) >= wallOf(target));
+    const goal = isOutOfSight ? thisMinute : target;
+    const stays = isPinned || isBarred || isAmong(occupied, goal);
+    const { date, time } = stays ? dose : goal;
+    if (stays || hasPassed(goal) || !isDoseDay(before, date)) {
+      const insteadOf = isDoseDay(before, target.date)
+        ? target.date
+        : (dose.insteadOf ?? dose.date);
+      slot.standIns.push({ date, time, insteadOf });
+      occupied.push({ date, time });
+    }
+    if (stays) continue;
+    if (dose.log) unlogged.push(dose.log.id);
+    const arrived = { ...dose, date, time, at: instantOf(date, time, zone), log: undefined };
+    if (hasPassed(goal) && !isAmong(doubted, goal)) logged.push(logFor(arrived, context));
   }
-
-  // The schedule alone would lose this dose, so the slot carries it once: to its new time, to now if
-  // that has passed unseen, or where it was if a mark is in the way.
-  const isHidden = to <= latest(`${today}T`, ...others.filter((wall) => wall <= nowWall));
-  const carried = [isHidden ? nowWall : to].find(isFree) ?? wallOf(dose);
-  const isInPlace = carried === wallOf(dose);
   return {
-    slot: { ...moved, after: latest(after, to), carried },
-    unlog: isInPlace ? undefined : dose.log,
+    slots: slots.map((slot) => moved.find(({ id }) => id === slot.id) ?? slot),
+    logged,
+    unlogged,
   };
 }

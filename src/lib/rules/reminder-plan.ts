@@ -70,7 +70,7 @@ const followUpsOf = ({ id, at, dose }: DoseAlert): Alert[] =>
 /** Each stays until the med's first dose of a later day, or where room is short, its very next. */
 function doseAlerts(doses: Dose[], isCrowded: boolean): DoseAlert[] {
   return doses.map((dose, index) => {
-    const at = Math.max(dose.at, alertsAt(dose));
+    const at = alertsAt(dose);
     const successor = doses
       .slice(index, index + 16)
       .find((one) => one.at > at + MINUTE && (isCrowded || one.date > dose.date));
@@ -162,12 +162,12 @@ export function planReminders(data: Data, moment: Moment, capabilities: Capabili
       week: [...snoozes, ...repeats, ...oneShots.filter(({ at }) => at <= weekEnd)],
     };
   };
-  const { oneShots, week } =
-    (capabilities.repeats ? [true, false] : [])
-      .map((splitsDays) =>
-        coverWith(meds.flatMap((med) => repeatsOf(med, wanted, splitsDays, moment))),
-      )
-      .find((cover) => cover.week.length <= room) ?? coverWith([]);
+  const repeatingCover = (splitsDays: boolean) => {
+    if (!capabilities.repeats) return undefined;
+    const cover = coverWith(meds.flatMap((med) => repeatsOf(med, wanted, splitsDays, moment)));
+    return cover.week.length <= room ? cover : undefined;
+  };
+  const { oneShots, week } = repeatingCover(true) ?? repeatingCover(false) ?? coverWith([]);
 
   const followUps = (capabilities.persistence === "followUps" ? doses.slice(0, 2 * room) : [])
     .map((alert) => followUpsOf(alert).filter(isComing))
