@@ -2,7 +2,7 @@ const shared = {
   moduleNameMapper: {
     "^@/(.*)$": "<rootDir>/src/$1",
     // Jest 29 misreads this package's export map.
-    "^chrono-node/(\\w+)$": "<rootDir>/node_modules/chrono-node/dist/cjs/locales/$1",
+    "^chrono-node/(.+)$": "<rootDir>/node_modules/chrono-node/dist/cjs/locales/$1",
   },
   roots: ["<rootDir>/src", "<rootDir>/plugins"],
 };

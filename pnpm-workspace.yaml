@@ -7,5 +7,7 @@ ignoredBuiltDependencies:
 nodeLinker: hoisted
 patchedDependencies:
   "@react-native-async-storage/async-storage@2.2.0": patches/@react-native-async-storage__async-storage@2.2.0.patch
+  react-native-android-widget@0.22.1: patches/react-native-android-widget@0.22.1.patch
+  react-native-reorderable-list@0.18.2: patches/react-native-reorderable-list@0.18.2.patch
 # `pnpm <script>` installs first, so one command works on a fresh clone.
 verifyDepsBeforeRun: install

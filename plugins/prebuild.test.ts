@@ -160,6 +160,14 @@ test("AsyncStorage is patched so that failing to open its database never deletes
   expect(java).toContain("DATABASE_VERSION, corrupt -> {})");
 });
 
+test("the widget's library is patched so that other apps cannot guess its picture's name", () => {
+  expect(
+    read(
+      "node_modules/react-native-android-widget/android/src/main/java/com/reactnativeandroidwidget/RNWidget.java",
+    ),
+  ).toMatch(/String fileName = .*getSecret/);
+});
+
 describe("time-sensitive alerts on iOS", () => {
   const entitlements = () =>
     read("ios/DailyDoReminder/DailyDoReminder.entitlements").match(/(?<=<key>)[^<]+/g) ?? [];

@@ -12,7 +12,7 @@ import { TOAST_ROOM, useSurfaces } from "@/components/surfaces";
 import { Text } from "@/components/Text";
 import { TabTitle } from "@/components/titles";
 import { isWelcomedBack } from "@/lib/rules/days-away";
-import { countAllSparks } from "@/lib/rules/spark-lists";
+import { rowCount } from "@/lib/rules/table";
 import { useData, useDay, useFormats, usePhase, useT } from "@/lib/store";
 import { gap } from "@/theme";
 
@@ -33,7 +33,7 @@ function WelcomeBack() {
 /** Just above the field, until there is a spark. */
 function FirstWords() {
   const t = useT();
-  if (useData((data) => countAllSparks(data.sparks) > 0)) return null;
+  if (useData((data) => rowCount(data.sparks) > 0)) return null;
   return (
     <View style={styles.first}>
       <Text kind="strong" style={styles.centred}>
@@ -61,14 +61,16 @@ export function HomeScreen() {
         contentContainerStyle={surfaces.scrolled}
       >
         <TabTitle title={t("home.title")} under={formats.longDay(today)} />
-        {showsCards && (<>
-          <WelcomeBack />
-          <OneThingCard />
-          <DueDoses />
-          <LeftOff />
-          <DueKeepers />
-          <FirstWords />
-        </>)}
+        {showsCards && (
+          <>
+            <WelcomeBack />
+            <OneThingCard />
+            <DueDoses />
+            <LeftOff />
+            <DueKeepers />
+            <FirstWords />
+          </>
+        )}
       </ScrollView>
     </Page>
   );

@@ -94,7 +94,7 @@ async function openSteps() {
 async function dragFirstStepDown(finger: ReturnType<typeof fingerOn>) {
   await finger(State.BEGAN);
   await userEvent.longPress(handles()[0]!);
-  await finger(State.ACTIVE, { translationY: 1.2 * ROW.height });
+  await finger(State.ACTIVE, { translationY: ROW.height });
   await finger(State.END);
 }
 

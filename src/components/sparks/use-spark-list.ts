@@ -2,7 +2,6 @@ import { useIsFocused } from "expo-router";
 import { useDeferredValue, useEffect, useMemo, useState } from "react";
 
 import {
-  countAllSparks,
   countSparks,
   listOf,
   searchSparks,
@@ -10,6 +9,7 @@ import {
   type SparkList,
 } from "@/lib/rules/spark-lists";
 import { unsortedSparks } from "@/lib/rules/sparks";
+import { rowCount } from "@/lib/rules/table";
 import { useData } from "@/lib/store";
 
 import { useOnOpening } from "../opening";
@@ -29,7 +29,7 @@ export function useSparkList(name: SparkList, openOn?: string) {
   // A row shows its own change or hides at once. Only a row that arrives waits for the list.
   const table =
     isInView && countSparks(latest, name) > countSparks(earlier, name) ? latest : earlier;
-  const hasMany = countAllSparks(latest) > FEW;
+  const hasMany = rowCount(latest) > FEW;
   // Settled as the screen opens, so that the search box neither vanishes nor moves the rows.
   const hasTools = useOnOpening(hasMany) ?? hasMany;
   const [typed, setTyped] = useState("");

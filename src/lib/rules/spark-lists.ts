@@ -41,9 +41,6 @@ const RANKINGS = {
 export const countSparks = (table: Table<Spark>, list: SparkList) =>
   table.pages.reduce((sum, page, index) => sum + RANKINGS[list](page, index).length, 0);
 
-export const countAllSparks = (table: Table<Spark>) =>
-  SPARK_LISTS.reduce((sum, list) => sum + countSparks(table, list), 0);
-
 /** The top of a list. It reads only the pages that could reach it, however long the list is. */
 export function topSparks(
   table: Table<Spark>,

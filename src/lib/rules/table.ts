@@ -1,8 +1,10 @@
+import once from "es-toolkit/compat/once";
+
 /**
  * An immutable list of records in the order they were added, held in pages. A change copies only
  * the pages it touches, so whatever is derived from or stored for the others stays valid.
  */
-export type Table<T> = { readonly pages: readonly Page<T>[]; readonly slots: Slots };
+export type Table<T> = { readonly pages: readonly Page<T>[]; readonly slots: () => Slots };
 
 /** A removed record leaves a null, so no other record ever moves. */
 export type Page<T> = readonly (T | null)[];
@@ -20,7 +22,7 @@ export function inGroupsOf<T>(size: number, items: readonly T[]): T[][] {
   );
 }
 
-export function tableOfPages<T extends Row>(pages: readonly Page<T>[]): Table<T> {
+function slotsIn(pages: readonly Page<Row>[]) {
   const slots: Slots = { byId: new Map(), next: 0 };
   pages.forEach((page, index) => {
     slots.next = index * PAGE_ROWS;
@@ -29,14 +31,20 @@ export function tableOfPages<T extends Row>(pages: readonly Page<T>[]): Table<T>
       slots.next += 1;
     }
   });
-  return { pages, slots };
+  return slots;
 }
+
+/** Ids are indexed on first use, which a start or a wake in the background may never come to. */
+export const tableOfPages = <T extends Row>(pages: readonly Page<T>[]): Table<T> => ({
+  pages,
+  slots: once(() => slotsIn(pages)),
+});
 
 export const tableOf = <T extends Row>(rows: readonly T[]) =>
   tableOfPages<T>(inGroupsOf(PAGE_ROWS, rows));
 
 export function rowById<T>(table: Table<T>, id: string | null | undefined): T | undefined {
-  const slot = id == null ? undefined : table.slots.byId.get(id);
+  const slot = id == null ? undefined : table.slots().byId.get(id);
   if (slot === undefined) return undefined;
   return table.pages[Math.floor(slot / PAGE_ROWS)]?.[slot % PAGE_ROWS] ?? undefined;
 }
@@ -46,7 +54,7 @@ export function withRows<T extends Row>(
   put: readonly T[],
   remove: readonly string[],
 ): Table<T> {
-  const { slots } = table;
+  const slots = table.slots();
   const pages = [...table.pages] as (T | null)[][];
   const fill = (slot: number, row: T | null) => {
     const index = Math.floor(slot / PAGE_ROWS);
@@ -61,7 +69,7 @@ export function withRows<T extends Row>(
     if (!slots.byId.has(row.id)) slots.byId.set(row.id, slots.next++);
     fill(slots.byId.get(row.id)!, row);
   }
-  return { pages, slots };
+  return { ...table, pages };
 }
 
 /** Computes once for each immutable value: a table, a page or a record. */
@@ -70,8 +78,9 @@ export function memoize<K extends object, A extends unknown[], V>(
 ) {
   const known = new WeakMap<K, V>();
   return (key: K, ...rest: A) => {
-    if (!known.has(key)) known.set(key, compute(key, ...rest));
-    return known.get(key) as V;
+    let value = known.get(key);
+    if (value === undefined) known.set(key, (value = compute(key, ...rest)));
+    return value;
   };
 }
 
@@ -79,9 +88,15 @@ const rowsOn = <T>(page: Page<T>) => page.filter((row): row is T => row !== null
 
 /** The records of the page at this index, each with its slot. */
 export const slottedRows = <T>(page: Page<T>, index: number) =>
-  page.flatMap((row, at): [T, number][] => (row ? [[row, index * PAGE_ROWS + at]] : []));
+  rowsOn(page.map((row, at): [T, number] | null => (row ? [row, index * PAGE_ROWS + at] : null)));
 
-export const slotOf = (table: Table<unknown>, id: string) => table.slots.byId.get(id)!;
+export const slotOf = (table: Table<unknown>, id: string) => table.slots().byId.get(id)!;
+
+const countOn = memoize((page: Page<unknown>) => rowsOn(page).length);
+
+export const rowCount = memoize((table: Table<unknown>) =>
+  table.pages.reduce((sum, page) => sum + countOn(page), 0),
+);
 
 /** The record that was added last. */
 export const lastRow = <T>(table: Table<T>) =>

@@ -10,7 +10,7 @@ import {
   type Rule,
 } from "../rules/data";
 import { followSources } from "../rules/follow-sources";
-import { countAllSparks } from "../rules/spark-lists";
+import { rowCount } from "../rules/table";
 import { stacked } from "../rules/text";
 import { createDatabase } from "../storage/database";
 import { migrateData } from "../storage/migrations";
@@ -90,7 +90,7 @@ export function createLedger(device: Device, writer: Writer, toasts: Toasts, clo
     try {
       const saved = await next();
       // New sparks can wait in the field for room. Sorting, deleting and doses cannot.
-      await database.save(saved, countAllSparks(saved.sparks) > countAllSparks(data().sparks));
+      await database.save(saved, rowCount(saved.sparks) > rowCount(data().sparks));
       state.setState({ phase: "ready", data: saved });
       return true;
     } catch (error) {

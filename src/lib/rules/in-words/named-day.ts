@@ -5,7 +5,7 @@ import {
   type ParsedResult,
 } from "chrono-node/en";
 import { Chrono, createCasualConfiguration as spanishRules } from "chrono-node/es";
-import { hans } from "chrono-node/zh";
+import { casual as chinese } from "chrono-node/zh/hans";
 import memoize from "es-toolkit/compat/memoize";
 
 import { afterInterval, daysAround, daysBetween, isDay, shiftDay, weekdayOf } from "../calendar";
@@ -36,8 +36,8 @@ const spanishWith = memoize((dayFirst: boolean) => new Chrono(spanishRules(dayFi
 function readingsOf(words: string, written: string, localeTag: string) {
   const dayFirst = !/^zh|^en$|-(US|CA|PH)\b/i.test(localeTag);
   const [english, spanish] = [dayFirst ? british : american, spanishWith(dayFirst)];
-  const own = { es: spanish, zh: hans.casual }[localeTag.slice(0, 2)] ?? english;
-  return [...new Set([own, english, american, spanish, hans.casual])]
+  const own = { es: spanish, zh: chinese }[localeTag.slice(0, 2)] ?? english;
+  return [...new Set([own, english, american, spanish, chinese])]
     .flatMap((parser) => parser.parse(words, new Date(`${written}T12:00:00`)))
     .filter((one) => {
       const monthAlone = says(one, "month") && !says(one, "day") && !/mo|mes|个月/.test(one.text);
