@@ -9,6 +9,7 @@ const baseURL = `http://127.0.0.1:${PORT}`;
 export default defineConfig({
   testDir: "e2e",
   fullyParallel: true,
+  workers: "100%",
   forbidOnly: true,
   timeout: 120_000,
   expect: { timeout: 15_000 },

@@ -1,8 +1,8 @@
 import { chromium } from "@playwright/test";
 
-import { SAMPLE, SAMPLE_NOW } from "@/testing/sample";
+import { SAMPLE_NOW } from "@/testing/sample";
 
-import { button, field, PHONE, store } from "../e2e/drive";
+import { button, field, PHONE, store, TOURED } from "../e2e/drive";
 import { launchOptions } from "./chromium";
 import { serve } from "./serve";
 
@@ -21,19 +21,20 @@ async function takeScreenshots() {
   }
 
   await page.clock.install({ time: SAMPLE_NOW });
-  await store(page, SAMPLE);
+  await store(page, TOURED);
   await page.goto("/");
   await field(page).fill("Put the keys by the door");
   await shoot("capture");
   await field(page).press("Enter");
   await page.getByTestId("spark-count").click();
   await shoot("inbox");
-  await button(page, "Add to routine").first().click();
-  await shoot("chooser");
-  await button(page, "Morning").click();
+  await button(page, "Open: Dentist").click();
+  await shoot("opened");
   await page.emulateMedia({ colorScheme: "dark" });
-  await button(page, "Let go").first().click();
-  await shoot("let-go");
+  await button(page, "Sort a few").click();
+  await page.getByTestId("sort-card").waitFor();
+  await button(page, "Done").click();
+  await shoot("sort");
 
   await browser.close();
   server.close();

@@ -43,14 +43,7 @@ export function Button({
     <Tap
       {...rest}
       aria-label={nameOf(label, about)}
-      style={[
-        styles.button,
-        styles[look],
-        small && styles.small,
-        large && styles.large,
-        large,
-        style,
-      ]}
+      style={[styles.button, styles[look], small && styles.small, large && styles.large, style]}
       heldStyle={look === "solid" ? styles.solidHeld : undefined}
     >
       {icon && <Icon name={icon} size={small ? 16 : 20} ink={INKS[look]} />}

@@ -1,5 +1,7 @@
+import type { TFunction } from "i18next";
 import { ScrollView, StyleSheet, View } from "react-native";
 
+import type { Damage } from "@/lib/rules/records";
 import { actions, useDamage, useT } from "@/lib/store";
 import { gap } from "@/theme";
 
@@ -7,12 +9,14 @@ import { Button } from "./Button";
 import { useSurfaces } from "./surfaces";
 import { Text } from "./Text";
 
+export const lostWords = (t: TFunction, lost: Damage) =>
+  t("damage.lost", { kinds: lost.map((kind) => t(`damage.kind.${kind}`)).join(", ") });
+
 export function DamageNotice() {
   const t = useT();
   const surfaces = useSurfaces();
   const lost = useDamage();
   if (!lost) return null;
-  const kinds = lost.map((kind) => t(`damage.kind.${kind}`)).join(", ");
   const advice = (["meds", "doseLogs"] as const)
     .filter((kind) => lost.includes(kind))
     .map((kind) => t(`damage.${kind}`));
@@ -22,7 +26,7 @@ export function DamageNotice() {
       contentContainerStyle={styles.content}
     >
       <Text role="alert" kind="strong" ink="warmInk">
-        {lost.length ? t("damage.lost", { kinds }) : t("damage.mended")}
+        {lost.length ? lostWords(t, lost) : t("damage.mended")}
       </Text>
       {lost.length > 0 && <Text ink="warmInk">{[...advice, t("damage.kept")].join(" ")}</Text>}
       <View style={[surfaces.buttons, styles.buttons]}>

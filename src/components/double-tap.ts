@@ -1,4 +1,5 @@
-const DOUBLE_TAP_MS = 300;
+import { DOUBLE_TAP_MS } from "@/lib/rules/limits";
+
 /** A finger comes back within this distance. The centres of two targets are always further apart. */
 const SAME_SPOT = 32;
 

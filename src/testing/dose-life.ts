@@ -32,7 +32,7 @@ export type Subject = {
   snooze(dose: Named): boolean | Promise<boolean>;
 };
 
-export const ZONES = [
+const ZONES = [
   "Europe/Berlin",
   "America/New_York",
   "Australia/Lord_Howe",

@@ -1,12 +1,11 @@
 import { AppState } from "react-native";
 import type { WidgetTaskHandlerProps } from "react-native-android-widget";
 
+import { DOUBLE_TAP_MS } from "@/lib/rules/limits";
 import * as store from "@/lib/store/headless";
 
 import { STEPS, widgetContent } from "./content";
 import { drawWidgets } from "./draw";
-
-const DOUBLE_TAP_MS = 300;
 
 /** Keeps the widget in line with the store, and answers the launcher's events. */
 export function createWidgetSync() {

@@ -16,7 +16,7 @@ export function DidItEarlier({ id, onClosed }: { id: string; onClosed(): void })
   const { today } = useDay();
   const yesterday = shiftDay(today, -1);
   const [day, setDay] = useState(yesterday);
-  const flaw = !isDay(day) || day > today ? "inFuture" : undefined;
+  const flaw = !isDay(day) ? "notADate" : day > today ? "inFuture" : undefined;
 
   async function save() {
     if (flaw) return;

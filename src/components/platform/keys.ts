@@ -1,8 +1,5 @@
 import type { TextInputProps } from "react-native";
 
-/** A native field empties a moment after it is told to, and keys can land in between. */
-export const CLEARS_LATE: boolean = true;
-
 /** Enter hands over the field's own text, which can be ahead of the last change event. */
 export const onEnterKey = (submit: (text: string) => void): TextInputProps => ({
   submitBehavior: "submit",

@@ -1,7 +1,5 @@
 import type { KeyboardEvent } from "react";
 
-export const CLEARS_LATE = false;
-
 /** Safari ends a composition before the Enter that confirms it, and gives that key this code. */
 const COMPOSING = 229;
 

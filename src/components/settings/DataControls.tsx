@@ -1,10 +1,12 @@
 import { useState } from "react";
 
+import { stacked } from "@/lib/rules/text";
 import { dayAt } from "@/lib/rules/zone";
 import { useData, useDay, useT, useWhenWords } from "@/lib/store";
 import { backupActions, type Backup } from "@/lib/store/backup-actions";
 
 import { Confirm } from "../Confirm";
+import { lostWords } from "../DamageNotice";
 import { LinkRow } from "../LinkRow";
 import { useSurfaces } from "../surfaces";
 import type { TapProps } from "../Tap";
@@ -61,11 +63,14 @@ export function ImportRow() {
       {backup && (
         <Confirm
           title={t("backup.replaceTitle")}
-          body={t("backup.replaceBody", {
-            holds: COUNTED.map((name) =>
-              t(`backup.holds.${name}`, { count: backup[name].length }),
-            ).join(" · "),
-          })}
+          body={stacked(
+            backup.lost && lostWords(t, backup.lost),
+            t("backup.replaceBody", {
+              holds: COUNTED.map((name) =>
+                t(`backup.holds.${name}`, { count: backup[name].length }),
+              ).join(" · "),
+            }),
+          )}
           confirm={t("backup.replace")}
           onConfirm={() => importBackup(backup)}
           onClosed={() => setBackup(null)}

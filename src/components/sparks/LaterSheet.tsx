@@ -29,6 +29,7 @@ function DayForm({ onChoose }: Pick<Props, "onChoose">) {
   const [hasTried, setTried] = useState(false);
   const later = { day: day ?? "", time: time ?? undefined };
   const flaw = laterFlaw(later, moment);
+  const isOfDay = flaw === "notADate" || flaw === "dayPassed";
   return (
     <>
       <WhenField
@@ -38,7 +39,7 @@ function DayForm({ onChoose }: Pick<Props, "onChoose">) {
         suggested={tomorrow}
         earliest={moment.today}
         onChange={setDay}
-        flaw={hasTried && flaw === "dayPassed" ? flaw : undefined}
+        flaw={hasTried && isOfDay ? flaw : undefined}
       />
       <WhenField
         optional
@@ -48,7 +49,7 @@ function DayForm({ onChoose }: Pick<Props, "onChoose">) {
         value={time}
         suggested="09:00"
         onChange={setTime}
-        flaw={hasTried && flaw !== "dayPassed" ? flaw : undefined}
+        flaw={hasTried && !isOfDay ? flaw : undefined}
       />
       <Button
         look="solid"

@@ -11,7 +11,8 @@ export type Later = { day?: string; time?: string };
 
 export function laterFlaw({ day, time }: Later, { now, today, zone }: Moment) {
   if (day === undefined) return undefined;
-  if (!isDay(day) || day < today) return "dayPassed";
+  if (!isDay(day)) return "notADate";
+  if (day < today) return "dayPassed";
   if (time !== undefined && !isTime(time)) return "notATime";
   return instantOf(day, time ?? "00:00", zone) <= now ? "timePassed" : undefined;
 }

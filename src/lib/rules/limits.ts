@@ -18,4 +18,6 @@ export const LIMITS = {
   backupMegabytes: 50,
 } as const;
 
+export const DOUBLE_TAP_MS = 300;
+
 export const SCHEMA_VERSION = 2;

@@ -36,7 +36,7 @@ export type Alert = { id: string; at: number; until?: number } & (
 );
 type DoseAlert = Alert & { dose: Dose };
 
-export type Plan = {
+type Plan = {
   /** The most needed first. */
   schedule: Alert[];
   /** Those whose time has come and that are still wanted, as many as may be on screen. */

@@ -34,7 +34,8 @@ const backupSchema = v.object({
   draft: v.optional(v.string()),
 });
 
-export type Backup = v.InferOutput<typeof backupSchema>;
+/** `lost` names what a raw file held but is damaged. */
+export type Backup = v.InferOutput<typeof backupSchema> & { lost?: TableName[] };
 
 type BackupFault =
   | "tooBig"
@@ -127,17 +128,17 @@ export function readBackup(bytes: Uint8Array): Backup {
   const text = orFault("notUtf8", () => new TextDecoder("utf-8", { fatal: true }).decode(bytes));
   if (text.trim() === "") throw new BackupError("empty");
   const file = orFault<unknown>("notJson", () => JSON.parse(text));
-  const json = isRawData(file)
+  const { json, lost } = isRawData(file)
     ? orFault("newer", () =>
         backupFromRaw(file, (name, row) => v.is(backupSchema.entries[name].item, row)),
       )
-    : file;
+    : { json: file, lost: [] };
   if (!v.is(v.object({ schemaVersion: v.unknown() }), json)) throw new BackupError("foreign");
   if (Number(json.schemaVersion) > SCHEMA_VERSION) throw new BackupError("newer");
   const result = v.safeParse(backupSchema, json, { abortEarly: true });
   if (!result.success) throw schemaError(result.issues[0]);
   checkAcrossRecords(result.output);
-  return result.output;
+  return lost.length ? { ...result.output, lost } : result.output;
 }
 
 /** What belongs to the old device stays behind: its permission, notification ids and last open. */

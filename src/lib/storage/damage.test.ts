@@ -152,7 +152,9 @@ test("raw data imports with all that was whole, and Delete all data removes the 
   const other = new Phone();
   const actions = backupActions(await other.open());
   other.offerFile(phone.savedFiles[0]!.text);
-  await actions.importBackup((await actions.chooseBackup())!);
+  const backup = (await actions.chooseBackup())!;
+  expect(backup.lost).toEqual(["sparks"]);
+  await actions.importBackup(backup);
   await settle();
   const imported = await other.start();
   expect(phone.savedFiles[0]!.text).toContain('spark 1\\"');

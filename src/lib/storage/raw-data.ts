@@ -1,7 +1,7 @@
 import * as v from "valibot";
 
-import { emptyData, forEachTable, type TableName } from "../rules/data";
-import { allRows, rowById } from "../rules/table";
+import { emptyData, forEachTable, TABLE_NAMES, type TableName } from "../rules/data";
+import { allRows, rowById, rowCount } from "../rules/table";
 import { stacked } from "../rules/text";
 import { DRAFT_KEY, KEY_PREFIX, RESERVE_KEY, SPARE_DRAFT_KEY, type Disk } from "./disk";
 import { joinDrafts, parseDrafts } from "./drafts";
@@ -23,7 +23,7 @@ const rawSchema = v.record(v.pipe(v.string(), v.startsWith(KEY_PREFIX)), v.nulla
 export const isRawData = (json: unknown): json is v.InferOutput<typeof rawSchema> =>
   v.is(rawSchema, json) && Object.values(json).some(Boolean);
 
-/** What is whole in a raw file, in the shape of a backup. */
+/** What is whole in a raw file, in the shape of a backup, and the kinds of record that are not. */
 export function backupFromRaw(
   raw: v.InferOutput<typeof rawSchema>,
   isValid: (name: TableName, row: unknown) => boolean,
@@ -31,15 +31,23 @@ export function backupFromRaw(
   const values = new Map(
     Object.entries(raw).filter((entry): entry is [string, string] => entry[1] !== null),
   );
-  const { data } = readValues(values, emptyData(0).settings);
+  const { data, lost } = readValues(values, emptyData(0).settings);
   const { fields, submitted } = [DRAFT_KEY, SPARE_DRAFT_KEY]
     .map((key) => parseDrafts(values.get(key)).drafts)
     .reduce(joinDrafts);
   const unsaved = submitted.filter(({ sparks }) => !rowById(data.sparks, sparks[0]?.id));
+  const tables = forEachTable((name) =>
+    allRows<unknown>(data[name]).filter((row) => isValid(name, row)),
+  );
   return {
-    ...forEachTable((name) => allRows<unknown>(data[name]).filter((row) => isValid(name, row))),
-    schemaVersion: data.settings.schemaVersion,
-    settings: data.settings,
-    draft: stacked(...unsaved.map(({ text }) => text), fields.capture),
+    json: {
+      ...tables,
+      schemaVersion: data.settings.schemaVersion,
+      settings: data.settings,
+      draft: stacked(...unsaved.map(({ text }) => text), fields.capture),
+    },
+    lost: TABLE_NAMES.filter(
+      (name) => lost.includes(name) || tables[name].length < rowCount(data[name]),
+    ),
   };
 }

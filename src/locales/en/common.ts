@@ -32,7 +32,7 @@ export const common = {
   flaw: {
     blank: "This is still empty. A word or two will do.",
     tooLong: "That's {length} characters. Trim it to {limit} and it will fit.",
-    notADate: "That date isn't finished. Fill in the rest, or clear it.",
+    notADate: "Which day? Fill in the whole date.",
     notATime: "What time? Add the hour and the minutes.",
     inFuture: "That day hasn't come yet. Try today or earlier.",
     intervalCount: "How often? Any whole number from 1 to {limit} works.",

@@ -32,7 +32,7 @@ export const common = {
   flaw: {
     blank: "Aún está vacío. Basta con una palabra o dos.",
     tooLong: "Son {length} caracteres. Déjalo en {limit} y cabrá.",
-    notADate: "A esa fecha le falta algo. Complétala o bórrala.",
+    notADate: "¿Qué día? Completa la fecha.",
     notATime: "¿A qué hora? Pon la hora y los minutos.",
     inFuture: "Ese día aún no ha llegado. Prueba con hoy o antes.",
     intervalCount: "¿Cada cuánto? Vale un número entero del 1 al {limit}.",

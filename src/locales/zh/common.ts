@@ -26,7 +26,7 @@ export const common = {
   flaw: {
     blank: "这里还空着，写一两个字就行。",
     tooLong: "现在有 {length} 个字，减到 {limit} 个就放得下。",
-    notADate: "日期还没填完，补上或清空都可以。",
+    notADate: "哪一天呢？把日期填完整吧。",
     notATime: "几点呢？把小时和分钟都填上吧。",
     inFuture: "那天还没到，选今天或更早的日子吧。",
     intervalCount: "多久一次？1 到 {limit} 的整数都可以。",

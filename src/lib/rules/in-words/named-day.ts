@@ -15,7 +15,7 @@ import { dayAt, instantOf, timeAt } from "../zone";
 import { REPEAT, reworded } from "./day-phrases";
 import { plainWords } from "./plain-words";
 
-export type NamedDay = { day: string; time?: string };
+type NamedDay = { day: string; time?: string };
 
 const CLOCK = /\d:\d\d|\d ?([ap]\.?m|o.?clock)|(\bat|@|\b(a|de|sobre|para) las?) ?\d|点|\bnoon/;
 const SOON =

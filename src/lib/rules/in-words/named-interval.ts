@@ -1,7 +1,7 @@
 import { LIMITS } from "../limits";
 import { plainWords } from "./plain-words";
 
-export type Interval = { count: number; unit: "day" | "week" | "month" | "year" };
+type Interval = { count: number; unit: "day" | "week" | "month" | "year" };
 
 // Patterns are in lower case and without accents, as `plainWords` gives them.
 

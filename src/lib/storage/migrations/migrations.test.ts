@@ -4,9 +4,12 @@ import { Phone, settle, withFakeClock } from "@/testing/phone";
 import { rowsOf } from "@/testing/world";
 
 import { SCHEMA_VERSION } from "../../rules/limits";
+import { readBackup } from "../backup";
 import { ROOT_KEY } from "../disk";
+import backupV2 from "../fixtures/backup-v2.json";
 import recordsV1 from "../fixtures/storage-v1-records.json";
 import storageV1 from "../fixtures/storage-v1.json";
+import storageV2 from "../fixtures/storage-v2.json";
 
 withFakeClock();
 
@@ -32,6 +35,18 @@ test("the version 1 snapshot opens whole, and the time moved that day starts the
     settings,
     meds,
   });
+});
+
+test("the version 2 snapshot and backup open whole", async () => {
+  const { schemaVersion: _, exportedAt: __, settings, ...contents } = backupV2;
+  const app = await phoneWith("android", storageV2).start();
+  expect(contentsOf(app)).toMatchObject({ ...contents, settings });
+  expect(app.ledger.data().settings.damage).toBeUndefined();
+  expect(app.drafts.state.getState().fields).toMatchObject({
+    "spark/spark-4": "Call the landlord about",
+    "keepers/new/": { values: { title: "Descale the" } },
+  });
+  expect(readBackup(new TextEncoder().encode(JSON.stringify(backupV2)))).toMatchObject(contents);
 });
 
 test.each<Platform>(["android", "ios", "web"])(
