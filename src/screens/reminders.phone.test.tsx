@@ -32,7 +32,7 @@ test("a med is saved with the system's time picker, comes due on Home, and Taken
   await press("New med");
   fireEvent.press(screen.getByRole("radio", { name: "Selected weekdays" }));
   await press("Save");
-  expect(screen.getAllByText(/can't be empty|at least one day/)).toHaveLength(2);
+  expect(screen.getAllByText(/still empty|Which days/)).toHaveLength(2);
   await type("Name", "Vitamin D");
   fireEvent.press(screen.getByRole("checkbox", { name: "Wednesday" }));
   await choose("Time 1", "2000-01-01T09:31Z");

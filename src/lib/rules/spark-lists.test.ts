@@ -158,7 +158,7 @@ describe("a spark set aside", () => {
     ];
     expect(tried.map((when) => laterFlaw(when, context))).toEqual([
       "dayPassed",
-      "dayPassed",
+      "notADate",
       "timePassed",
       "timePassed",
       undefined,

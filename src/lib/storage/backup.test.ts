@@ -154,7 +154,7 @@ test.each<[string, string | Uint8Array, string]>([
   [
     "over the step limit",
     fileOf(routineOf("Long", numbered("step", 21))),
-    "1 to 20 steps: routines[0]",
+    "more than 20 steps: routines[0]",
   ],
 ])(
   "a file that is %s is refused with its cause, and nothing changes",
