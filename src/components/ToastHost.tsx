@@ -1,4 +1,4 @@
-import { useDeferredValue, useEffect, useId } from "react";
+import { useDeferredValue, useEffect, useId, useState } from "react";
 import { View } from "react-native";
 import Toast from "react-native-toast-message";
 import { create } from "zustand";
@@ -7,6 +7,7 @@ import { actions, useT, useToast } from "@/lib/store";
 import type { Toast as Message } from "@/lib/store/toasts";
 import { corner, gap, MOTION_MS, themed } from "@/theme";
 
+import { afterPaint } from "./after-paint";
 import { Icon } from "./Icon";
 import { useReducedMotion } from "./motion";
 import { Tap } from "./Tap";
@@ -26,9 +27,12 @@ export function ToastHost({ mode }: { mode?: ToastMode }) {
   const styles = useStyles();
   const reduced = useReducedMotion();
   const isOnTop = useHosts((hosts) => hosts.at(-1) === id);
-  // Mounted after its screen is painted, and before there is a toast to show.
-  const isMounted = useDeferredValue(isOnTop) && isOnTop;
   const hasToast = useToast((toast) => !!shownIn(mode, toast));
+  const [isPainted, setPainted] = useState(false);
+  // Mounted after its screen, and if there is time before there is a toast to show.
+  const isMounted = useDeferredValue(isOnTop && (hasToast || isPainted)) && isOnTop;
+
+  useEffect(() => afterPaint(() => setPainted(true)), []);
 
   useEffect(() => {
     useHosts.setState((hosts) => [...hosts, id], true);

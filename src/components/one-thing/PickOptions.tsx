@@ -1,9 +1,10 @@
+import { useIsFocused } from "expo-router";
 import { useDeferredValue, useMemo } from "react";
 import { StyleSheet, View } from "react-native";
 
 import type { Source } from "@/lib/rules/one-thing";
 import { pickOptions } from "@/lib/rules/pick-options";
-import { useDay, useT, useTables } from "@/lib/store";
+import { useDay, useT, useTableInView, useTables } from "@/lib/store";
 
 import { LinkRow } from "../LinkRow";
 import { useSurfaces } from "../surfaces";
@@ -17,10 +18,14 @@ const ICONS = {
 
 /** They follow the data and the keys in the background. */
 export function usePickOptions(typed: string) {
-  const data = useDeferredValue(useTables("routines", "keepers", "sparks"));
+  const tables = useDeferredValue(useTables("routines", "keepers"));
+  const sparks = useDeferredValue(useTableInView("sparks", useIsFocused()));
   const filter = useDeferredValue(typed);
   const day = useDay();
-  return useMemo(() => pickOptions(data, day, filter), [data, day, filter]);
+  return useMemo(
+    () => pickOptions({ ...tables, sparks }, day, filter),
+    [tables, sparks, day, filter],
+  );
 }
 
 type Props = { kinds: ReturnType<typeof pickOptions>; onPick(source: Source): void };

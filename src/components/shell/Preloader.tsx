@@ -5,6 +5,8 @@ import { useDeferredValue, useEffect } from "react";
 
 import { usePhase } from "@/lib/store";
 
+import { afterPaint } from "../after-paint";
+
 /** Where a tap on each screen most often leads. */
 const LIKELY_NEXT: Record<string, Href[]> = {
   "/": ["/sparks", "/pick"],
@@ -13,18 +15,6 @@ const LIKELY_NEXT: Record<string, Href[]> = {
   "/keepers": ["/keepers/edit"],
 };
 
-const AFTER_PAINT_MS = 100;
-
-/** Runs once the screen that was asked for is painted. Returns the way to call it off. */
-function soon(work: () => void) {
-  let timer: ReturnType<typeof setTimeout> | undefined;
-  const frame = requestAnimationFrame(() => (timer = setTimeout(work, AFTER_PAINT_MS)));
-  return () => {
-    cancelAnimationFrame(frame);
-    clearTimeout(timer);
-  };
-}
-
 /** Has every tab and the likely next screens mounted before the tap, which then only shows them. */
 export function Preloader({ navigation: tabs }: Pick<BottomTabBarProps, "navigation">) {
   const path = usePathname();
@@ -32,7 +22,7 @@ export function Preloader({ navigation: tabs }: Pick<BottomTabBarProps, "navigat
 
   useEffect(() => {
     if (!isReady) return;
-    return soon(() => {
+    return afterPaint(() => {
       // With two preloaded in one stack, opening either could reorder its native screens.
       const stack = tabs.getParent();
       const state = stack?.getState();
@@ -44,7 +34,7 @@ export function Preloader({ navigation: tabs }: Pick<BottomTabBarProps, "navigat
 
   useEffect(() => {
     if (!isReady) return;
-    return soon(() => {
+    return afterPaint(() => {
       for (const { name } of tabs.getState().routes.slice(1)) tabs.preload(name);
     });
   }, [tabs, isReady]);

@@ -10,7 +10,7 @@ import {
 } from "@/lib/rules/spark-lists";
 import { unsortedSparks } from "@/lib/rules/sparks";
 import { rowCount } from "@/lib/rules/table";
-import { useData } from "@/lib/store";
+import { useTableInView } from "@/lib/store";
 
 import { useOnOpening } from "../opening";
 import type { Question } from "./QuestionSheet";
@@ -24,7 +24,7 @@ const NONE: readonly string[] = [];
 /** A list of sparks on a screen: what it shows, its search, and which spark is open. */
 export function useSparkList(name: SparkList, openOn?: string) {
   const isInView = useIsFocused();
-  const latest = useData((data) => data.sparks);
+  const latest = useTableInView("sparks", isInView);
   const earlier = useDeferredValue(latest);
   // A row shows its own change or hides at once. Only a row that arrives waits for the list.
   const table =

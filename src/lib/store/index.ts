@@ -1,8 +1,8 @@
-import { createContext, useContext } from "react";
+import { createContext, useContext, useSyncExternalStore } from "react";
 import { useStore } from "zustand";
 import { useShallow } from "zustand/react/shallow";
 
-import type { Data } from "../rules/data";
+import type { Data, TableName } from "../rules/data";
 import type { Formats, t } from "./language";
 import type { ReminderStatus } from "./reminder-sync";
 import { app } from "./running";
@@ -16,6 +16,27 @@ export { actions } from "./running";
 /** `select` must give the same value for the same data. */
 export const useData = <T>(select: (data: Data) => T) =>
   useStore(app.ledger.state, ({ data }) => select(data));
+
+const UNSEEN_DELAY_MS = 250;
+
+function subscribeLate(notify: () => void) {
+  let timer: ReturnType<typeof setTimeout> | undefined;
+  const stop = app.ledger.state.subscribe(() => {
+    clearTimeout(timer);
+    timer = setTimeout(notify, UNSEEN_DELAY_MS);
+  });
+  return () => {
+    stop();
+    clearTimeout(timer);
+  };
+}
+
+/** For a list that is costly to redraw: out of view, it waits until the change has been painted. */
+export const useTableInView = <K extends TableName>(name: K, isInView: boolean) =>
+  useSyncExternalStore(
+    isInView ? app.ledger.state.subscribe : subscribeLate,
+    () => app.ledger.data()[name],
+  );
 
 /** These tables, for a screen that derives something from several. */
 export const useTables = <K extends keyof Data>(...names: K[]) =>
