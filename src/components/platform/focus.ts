@@ -11,3 +11,5 @@ export function focusSoon(find: () => HostInstance | null | undefined) {
     if (view) AccessibilityInfo.sendAccessibilityEvent(view, "focus");
   }, MOTION_MS);
 }
+
+export const focusMounted = (view: HostInstance) => focusSoon(() => view);

@@ -7,3 +7,5 @@ export function focusAtEnd(element: HTMLElement | null | undefined) {
 export function focusSoon(find: () => HTMLElement | null | undefined) {
   requestAnimationFrame(() => focusAtEnd(find()));
 }
+
+export const focusMounted = focusAtEnd;

@@ -3,7 +3,7 @@ import type { HostInstance } from "react-native";
 import type { Spark } from "@/lib/rules/records";
 import { actions } from "@/lib/store";
 
-import { focusSoon } from "../platform/focus";
+import { focusMounted, focusSoon } from "../platform/focus";
 import type { Question, Sorter } from "./QuestionSheet";
 
 /** Stands for the empty state, where focus goes after the last row. */
@@ -16,13 +16,14 @@ export function createRowControls({ onOpen, onAsk }: Listeners) {
   const views = new Map<string, HostInstance>();
   let sparks: readonly Spark[] = [];
   let openId: string | undefined;
-  const focus = (id: string) => focusSoon(() => views.get(id));
+  /** The spark whose editor or words take focus as they mount, so that no key comes between. */
+  let focusId: string | undefined;
 
   /** Opens one spark, or none. What was typed over the last is saved, or else stays its draft. */
   function open(id?: string) {
     if (openId) void actions.sparks.saveEdit(openId);
-    onOpen((openId = id));
-    if (id) focus(id);
+    openId = focusId = id;
+    onOpen(id);
   }
 
   /** What is done with an open spark is done with its words as they now read, so they must save. */
@@ -39,7 +40,7 @@ export function createRowControls({ onOpen, onAsk }: Listeners) {
       sparks.find(({ id }, index) => index > first && !gone.has(id)) ?? sparks[first - 1];
     if (!(await onceEdited(ids, change))?.saved) return false;
     if (openId && gone.has(openId)) open();
-    focus(next?.id ?? NO_ROW);
+    focusSoon(() => views.get(next?.id ?? NO_ROW));
     return true;
   };
 
@@ -52,12 +53,15 @@ export function createRowControls({ onOpen, onAsk }: Listeners) {
 
     close(id: string) {
       open();
-      focus(id);
+      focusId = id;
     },
 
     refFor: (id: string) => (view: HostInstance | null) => {
-      if (view) views.set(id, view);
-      else views.delete(id);
+      if (!view) return void views.delete(id);
+      views.set(id, view);
+      if (id !== focusId) return;
+      focusId = undefined;
+      focusMounted(view);
     },
   };
 }
