@@ -84,19 +84,21 @@ const inMain =
   (page) =>
     page.getByRole("main").getByRole("button").nth(index);
 const lastInSheet: Find = (page) => page.getByRole("dialog").getByRole("button").last();
+/** In a browser, the code that reads a spark's words is fetched, and its chips come after the rest. */
+const readLink: Find = (page) => page.getByRole("link");
 const selecting = [inMain(2), (page: Page) => page.getByRole("checkbox").first()];
 
 /** Every screen and sheet, each by its path and the buttons that lead to it. */
-export const TOUR: Record<string, { path: string; press?: Find[] }> = {
+export const TOUR: Record<string, { path: string; press?: Find[]; until?: Find }> = {
   home: { path: "/" },
   inbox: { path: "/sparks" },
-  opened: { path: "/sparks", press: [inFirstRow(0)] },
+  opened: { path: "/sparks", press: [inFirstRow(0)], until: readLink },
   "pick-a-day": { path: "/sparks", press: [inFirstRow(0), inFirstRow(-2)] },
   chooser: { path: "/sparks", press: [inFirstRow(2)] },
   "new-routine": { path: "/sparks", press: [inFirstRow(2), lastInSheet] },
   select: { path: "/sparks", press: selecting },
   later: { path: "/sparks", press: [...selecting, inMain(-3)] },
-  round: { path: "/sparks/sort" },
+  round: { path: "/sparks/sort", until: readLink },
   aside: { path: "/sparks/aside" },
   sorted: { path: "/sparks/sorted" },
   picker: { path: "/pick" },
@@ -118,10 +120,11 @@ export const TOUR: Record<string, { path: string; press?: Find[] }> = {
   gone: { path: "/keepers/none" },
 };
 
-export async function visit(page: Page, { path, press = [] }: (typeof TOUR)[string]) {
+export async function visit(page: Page, { path, press = [], until }: (typeof TOUR)[string]) {
   await page.goto(path);
   await page.getByRole("heading", { level: 1 }).waitFor();
   for (const find of press) await find(page).press("Space");
+  await until?.(page).waitFor();
   await page.evaluate(() => document.fonts.ready);
 }
 
