@@ -3,7 +3,7 @@ import type { Today } from "./data";
 import type { Spark } from "./records";
 import { fold, matcher } from "./search";
 import { wholeText } from "./spark-words";
-import { memoize, slotOf, slottedRows, type Page, type Table } from "./table";
+import { memoize, slotOf, slottedRows, summary, tally, type Page, type Table } from "./table";
 import { dayAt } from "./zone";
 
 /** Every spark is in exactly one of these, and a search lists them in this order. */
@@ -38,8 +38,12 @@ const RANKINGS = {
   unseen: ranking("inbox", ({ shownOrder }, order) => (shownOrder ? -shownOrder : order)),
 };
 
-export const countSparks = (table: Table<Spark>, list: SparkList) =>
-  table.pages.reduce((sum, page, index) => sum + RANKINGS[list](page, index).length, 0);
+const counter = (list: SparkList) =>
+  tally<Spark>((page, index) => RANKINGS[list](page, index).length);
+
+const COUNTS = { inbox: counter("inbox"), aside: counter("aside"), sorted: counter("sorted") };
+
+export const countSparks = (table: Table<Spark>, list: SparkList) => COUNTS[list](table);
 
 /** The top of a list. It reads only the pages that could reach it, however long the list is. */
 export function topSparks(
@@ -86,17 +90,18 @@ export function searchSparks(
   );
 }
 
-const highestOrderOn = memoize((page: Page<Spark>, index: number) =>
-  slottedRows(page, index).reduce(
-    (highest, [{ order = 0, sortedOrder = 0, shownOrder = 0 }, slot]) =>
-      Math.max(highest, slot, order, sortedOrder, shownOrder),
-    0,
-  ),
+const highestOrder = summary<Spark, number>(
+  (page, index) =>
+    slottedRows(page, index).reduce(
+      (highest, [{ order = 0, sortedOrder = 0, shownOrder = 0 }, slot]) =>
+        Math.max(highest, slot, order, sortedOrder, shownOrder),
+      0,
+    ),
+  (orders) => Math.max(0, ...orders),
 );
 
 /** One counter orders captures, returns and sorts, whatever the clock did. */
-export const nextOrder = (table: Table<Spark>) =>
-  1 + Math.max(0, ...table.pages.map(highestOrderOn));
+export const nextOrder = (table: Table<Spark>) => 1 + highestOrder(table);
 
 export const inWrittenOrder = (table: Table<Spark>, sparks: Spark[]) =>
   [...sparks].sort((a, b) => slotOf(table, a.id) - slotOf(table, b.id));

@@ -1,10 +1,16 @@
 import once from "es-toolkit/compat/once";
 
 /**
- * An immutable list of records in the order they were added, held in pages. A change copies only
- * the pages it touches, so whatever is derived from or stored for the others stays valid.
+ * An immutable list of records in the order they were added, held in pages, and those on shelves.
+ * A change copies only what it touches, so whatever is derived from or stored for the rest stays valid.
  */
-export type Table<T> = { readonly pages: readonly Page<T>[]; readonly slots: () => Slots };
+export type Table<T> = {
+  readonly pages: readonly Page<T>[];
+  readonly shelves: readonly Shelf<T>[];
+  readonly slots: () => Slots;
+};
+
+type Shelf<T> = readonly Page<T>[];
 
 /** A removed record leaves a null, so no other record ever moves. */
 export type Page<T> = readonly (T | null)[];
@@ -15,12 +21,15 @@ type Slots = { readonly byId: Map<string, number>; next: number };
 type Row = { id: string };
 
 const PAGE_ROWS = 64;
+const SHELF_PAGES = 64;
 
-export function inGroupsOf<T>(size: number, items: readonly T[]): T[][] {
+function inGroupsOf<T>(size: number, items: readonly T[]): T[][] {
   return Array.from({ length: Math.ceil(items.length / size) }, (_, index) =>
     items.slice(index * size, (index + 1) * size),
   );
 }
+
+export const onShelves = <P>(pages: readonly P[]) => inGroupsOf(SHELF_PAGES, pages);
 
 function slotsIn(pages: readonly Page<Row>[]) {
   const slots: Slots = { byId: new Map(), next: 0 };
@@ -37,6 +46,7 @@ function slotsIn(pages: readonly Page<Row>[]) {
 /** Ids are indexed on first use, which a start or a wake in the background may never come to. */
 export const tableOfPages = <T extends Row>(pages: readonly Page<T>[]): Table<T> => ({
   pages,
+  shelves: onShelves(pages),
   slots: once(() => slotsIn(pages)),
 });
 
@@ -56,10 +66,15 @@ export function withRows<T extends Row>(
 ): Table<T> {
   const slots = table.slots();
   const pages = [...table.pages] as (T | null)[][];
+  const touched = new Set<number>();
+  const renew = (index: number) => {
+    pages[index] = [...(pages[index] ?? [])];
+    touched.add(Math.floor(index / SHELF_PAGES));
+  };
   const fill = (slot: number, row: T | null) => {
     const index = Math.floor(slot / PAGE_ROWS);
-    while (pages.length <= index) pages.push([]);
-    if (pages[index] === table.pages[index]) pages[index] = [...pages[index]!];
+    while (pages.length <= index) renew(pages.length);
+    if (pages[index] === table.pages[index]) renew(index);
     const page = pages[index]!;
     while (page.length < slot % PAGE_ROWS) page.push(null);
     page[slot % PAGE_ROWS] = row;
@@ -69,10 +84,13 @@ export function withRows<T extends Row>(
     if (!slots.byId.has(row.id)) slots.byId.set(row.id, slots.next++);
     fill(slots.byId.get(row.id)!, row);
   }
-  return { ...table, pages };
+  const shelves = onShelves(pages).map((shelf, at) =>
+    touched.has(at) ? shelf : table.shelves[at]!,
+  );
+  return { ...table, pages, shelves };
 }
 
-/** Computes once for each immutable value: a table, a page or a record. */
+/** Computes once for each immutable value: a table, a shelf, a page or a record. */
 export function memoize<K extends object, A extends unknown[], V>(
   compute: (key: K, ...rest: A) => V,
 ) {
@@ -84,6 +102,21 @@ export function memoize<K extends object, A extends unknown[], V>(
   };
 }
 
+/** One value joined from those of all pages. After a change it looks again only at what changed. */
+export function summary<T, V>(
+  ofPage: (page: Page<T>, index: number) => V,
+  join: (parts: readonly V[]) => V,
+) {
+  const onPage = memoize(ofPage);
+  const onShelf = memoize((shelf: Shelf<T>, at: number) =>
+    join(shelf.map((page, index) => onPage(page, at * SHELF_PAGES + index))),
+  );
+  return memoize((table: Table<T>) => join(table.shelves.map(onShelf)));
+}
+
+export const tally = <T>(countOn: (page: Page<T>, index: number) => number) =>
+  summary(countOn, (counts) => counts.reduce((sum, count) => sum + count, 0));
+
 const rowsOn = <T>(page: Page<T>) => page.filter((row): row is T => row !== null);
 
 /** The records of the page at this index, each with its slot. */
@@ -92,11 +125,7 @@ export const slottedRows = <T>(page: Page<T>, index: number) =>
 
 export const slotOf = (table: Table<unknown>, id: string) => table.slots().byId.get(id)!;
 
-const countOn = memoize((page: Page<unknown>) => rowsOn(page).length);
-
-export const rowCount = memoize((table: Table<unknown>) =>
-  table.pages.reduce((sum, page) => sum + countOn(page), 0),
-);
+export const rowCount = tally((page) => rowsOn(page).length);
 
 /** The record that was added last. */
 export const lastRow = <T>(table: Table<T>) =>
@@ -108,11 +137,9 @@ export const allRows = memoize((table: Table<unknown>) => joinAll(table.pages.ma
   table: Table<T>,
 ) => readonly T[];
 
-/** A filter that looks again only at pages that changed. */
-export function rowFilter<T>(matches: (row: T) => boolean) {
-  const onPage = memoize((page: Page<T>) => rowsOn(page).filter(matches));
-  return { rows: memoize((table: Table<T>): readonly T[] => joinAll(table.pages.map(onPage))) };
-}
+export const rowFilter = <T>(matches: (row: T) => boolean) => ({
+  rows: summary<T, readonly T[]>((page) => rowsOn(page).filter(matches), joinAll),
+});
 
 type Dated = { date: string };
 

@@ -1,7 +1,7 @@
 import { dataOf, forEachTable, type Data, type TableName } from "../rules/data";
 import { SCHEMA_VERSION } from "../rules/limits";
 import type { Settings } from "../rules/records";
-import { tableOfPages } from "../rules/table";
+import { onShelves, tableOfPages } from "../rules/table";
 import { checksum, isSealed, parsed } from "./checksum";
 import { DRAFT_KEY, ROOT_COPY_KEY, ROOT_KEY } from "./disk";
 import { keyOf, refTo, type Ref, type Root, type Stored, type StoredPage } from "./layout";
@@ -78,7 +78,10 @@ export function readValues(values: ReadonlyMap<string, string>, blank: Settings)
       );
     const pages = listed.flatMap((some) => some ?? []);
     const isCurrent = gap < 0 && root?.schemaVersion !== 1 && pages.every(({ ref }) => ref);
-    const refs = { pages: pages.map(({ ref }) => ref), shelves: isCurrent ? shelves! : [] };
+    const refs = onShelves(pages.map(({ ref }) => ref)).map((some, at) => ({
+      pages: some,
+      ref: isCurrent ? shelves![at] : undefined,
+    }));
     return { table: tableOfPages(pages.map(({ rows }) => rows)), refs };
   }
 
