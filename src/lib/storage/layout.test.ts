@@ -3,7 +3,7 @@ import * as fc from "fast-check";
 import { SAMPLE_NOW, sparksOf } from "@/testing/sample";
 
 import { applyChange, emptyData } from "../rules/data";
-import { countSparks, nextOrder } from "../rules/spark-lists";
+import { countSparks, nextOrder, topSparks } from "../rules/spark-lists";
 import { allRows, rowCount } from "../rules/table";
 import { ROOT_KEY } from "./disk";
 import { layOut, liveKeys, type Stored } from "./layout";
@@ -51,6 +51,7 @@ test("changes across shelves, saved or not, read back whole and leave no value b
         expected.length,
         nextOrder(read),
       ]);
+      expect(topSparks(kept, "inbox").map(({ id }) => id)).toEqual([...expected].reverse());
       stored = restarts ? reading.stored : next.stored;
     }
   });
